@@ -1,0 +1,15 @@
+import { authRoutes } from './authRoutes';
+import { listingRoutes } from './listingRoutes';
+import { mediaRoutes } from './mediaRoutes';
+import { notificationRoutes } from './notificationRoutes';
+import { profileRoutes } from './profileRoutes';
+import type { RouteContract } from './routeContract';
+
+/** Every contract of the API. The OpenAPI document is generated from this list. */
+export const ALL_ROUTES: RouteContract[] = [
+  ...Object.values(authRoutes),
+  ...Object.values(listingRoutes),
+  ...Object.values(mediaRoutes),
+  ...Object.values(notificationRoutes),
+  ...Object.values(profileRoutes),
+];

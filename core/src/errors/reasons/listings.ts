@@ -1,0 +1,14 @@
+import type { ReasonTable } from '../reasonDefinition';
+
+export const listingReasons = {
+  listing_not_found: {
+    status: 404,
+    ja: 'この商品は削除されたか、公開されていません',
+    en: 'This item was removed or is not public',
+  },
+  listing_locked: {
+    status: 409,
+    ja: '購入された商品は編集・削除できません',
+    en: 'An item cannot be edited or deleted once it is bought',
+  },
+} as const satisfies ReasonTable;
