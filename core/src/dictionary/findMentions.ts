@@ -1,0 +1,147 @@
+import {
+  type FoldedCharacter,
+  isAlphanumeric,
+  isBoundary,
+  isKana,
+  joinStrictCharacters,
+} from '../text/foldText';
+import type { DictionaryIndex, Spelling, TrieNode } from './dictionaryIndex';
+
+/** A folded word of this many characters does not occur by accident. */
+const DISTINCTIVE_LENGTH = 5;
+/** The same for a strictly equal word inside hiragana prose, long-vowel marks included. */
+const DISTINCTIVE_HIRAGANA_LENGTH = 4;
+/** Letters followed directly by digits are a word ("LED2個") only from this length ("R15"). */
+const MIN_LENGTH_BEFORE_DIGITS = 3;
+
+/** A dictionary word found at `characters[start]` up to, but excluding, `characters[end]`. */
+export interface Mention {
+  start: number;
+  end: number;
+  /** More than one where the word has several meanings. */
+  spellings: Spelling[];
+}
+
+type Characters = readonly FoldedCharacter[];
+
+/** Whether a word can continue into `characters[index]`: "Z900 RS" is one word, "Z1 100" is two. */
+function canContinueWord(characters: Characters, index: number): boolean {
+  const next = characters[index];
+  if (!next || next.separator === 'punctuation') return false;
+  const isBetweenDigits = next.script === 'digit' && characters[index - 1]?.script === 'digit';
+  return !isBetweenDigits || next.separator === 'none';
+}
+
+function isInsideAlphanumericWord(characters: Characters, index: number): boolean {
+  const next = characters[index];
+  return (
+    next?.separator === 'none' && isAlphanumeric(next) && isAlphanumeric(characters[index - 1])
+  );
+}
+
+function splitsAlphanumericWord(characters: Characters, start: number, end: number): boolean {
+  if (isInsideAlphanumericWord(characters, start)) return true;
+  if (!isInsideAlphanumericWord(characters, end)) return false;
+  const isBeforeDigits = characters[end]?.script === 'digit' && isBoundary(characters, end);
+  return !isBeforeDigits || end - start < MIN_LENGTH_BEFORE_DIGITS;
+}
+
+/** Whether the last letter belongs to the next word, as the F of "CB400 Fフェンダー" does. */
+function endsInPrefixLetter(characters: Characters, end: number): boolean {
+  const last = characters[end - 1];
+  const next = characters[end];
+  return (
+    last?.separator === 'space' &&
+    (last.value === 'f' || last.value === 'r') &&
+    next?.separator === 'none' &&
+    next.script === 'katakana'
+  );
+}
+
+/** Whether the range cuts a syllable or leaves one kana of its word over: シート in レシート. */
+function splitsKanaWord(characters: Characters, start: number, end: number): boolean {
+  const before = isBoundary(characters, start) ? undefined : characters[start - 1];
+  if (isKana(before) && before?.strictValue.length === 1 && isBoundary(characters, start - 1)) {
+    return true;
+  }
+  const after = isBoundary(characters, end) ? undefined : characters[end];
+  if (!after || !isKana(after)) return false;
+  const isSmallKana = !after.strictValue.startsWith(after.value);
+  return isSmallKana || (after.strictValue.length === 1 && isBoundary(characters, end + 1));
+}
+
+/** Narrows the spellings whose folded text equals the range to those that are really meant. */
+function selectSpellings(characters: Characters, { start, end, spellings }: Mention): Spelling[] {
+  if (splitsAlphanumericWord(characters, start, end) || endsInPrefixLetter(characters, end)) {
+    return [];
+  }
+  const word = characters.slice(start, end);
+  const strictText = joinStrictCharacters(word);
+  const strictSpellings = spellings.filter(spelling => spelling.strictText === strictText);
+  const closestSpellings = strictSpellings.length > 0 ? strictSpellings : spellings;
+  if (word.length >= DISTINCTIVE_LENGTH || !word.every(isKana)) return closestSpellings;
+
+  const isHiragana = word.some(character => character.script === 'hiragana');
+  const isInflection =
+    isHiragana && word[0]?.separator === 'none' && characters[start - 1]?.script === 'other';
+  const isWholeWord = isBoundary(characters, start) && isBoundary(characters, end);
+  const isUnbroken = word.every((_, offset) => offset === 0 || !isBoundary(word, offset));
+  if (isWholeWord && isUnbroken && !isInflection && word.length > 1) return closestSpellings;
+
+  if (!isUnbroken && !isWholeWord) return [];
+  if (!isHiragana) return splitsKanaWord(characters, start, end) ? [] : strictSpellings;
+  if (strictText.length >= DISTINCTIVE_HIRAGANA_LENGTH) return strictSpellings;
+  return strictSpellings.filter(spelling => spelling.isHiragana);
+}
+
+function listMentionsAt(trie: TrieNode, characters: Characters, start: number): Mention[] {
+  const mentions: Mention[] = [];
+  let node = trie.children.get(characters[start]?.value ?? '');
+  for (let end = start + 1; node; end += 1) {
+    if (node.spellings.length > 0) {
+      const spellings = selectSpellings(characters, { start, end, spellings: node.spellings });
+      if (spellings.length > 0) mentions.push({ start, end, spellings });
+    }
+    if (!canContinueWord(characters, end)) break;
+    node = node.children.get(characters[end]?.value ?? '');
+  }
+  return mentions;
+}
+
+/** Coverage decides; of two equal coverages, the one with fewer words wins. */
+function scoreMention({ start, end }: Mention): number {
+  return (end - start) * 10 - 1;
+}
+
+/**
+ * Segments `characters` into the non-overlapping dictionary words that cover most of it, so that
+ * シールド is never read as シール. Words longer than `maxLength` are not considered.
+ */
+export function findMentions(
+  index: DictionaryIndex,
+  characters: Characters,
+  maxLength = Infinity,
+): Mention[] {
+  // scores[i] is the best score of characters[i..]; choices[i] is the mention that starts it.
+  const scores = new Array<number>(characters.length + 1).fill(0);
+  const choices = new Map<number, Mention>();
+  for (let start = characters.length - 1; start >= 0; start -= 1) {
+    let bestScore = scores[start + 1] ?? 0;
+    for (const mention of listMentionsAt(index.trie, characters, start)) {
+      const score = scoreMention(mention) + (scores[mention.end] ?? 0);
+      if (mention.end - start <= maxLength && score > bestScore) {
+        bestScore = score;
+        choices.set(start, mention);
+      }
+    }
+    scores[start] = bestScore;
+  }
+
+  const mentions: Mention[] = [];
+  for (let position = 0; position < characters.length;) {
+    const mention = choices.get(position);
+    if (mention) mentions.push(mention);
+    position = mention?.end ?? position + 1;
+  }
+  return mentions;
+}
