@@ -48,11 +48,13 @@ function drawCuttingMat(): string {
 
 function drawPegboard(): string {
   const drawHoleRow = (rowIndex: number) =>
-    repeatShape(15, columnIndex => drawCircle([30 + columnIndex * 60, 30 + rowIndex * 60], 5.5, '#8d7f6a90'));
+    repeatShape(15, columnIndex =>
+      drawCircle([30 + columnIndex * 60, 30 + rowIndex * 60], 5.5, '#8d7f6a90'),
+    );
   return fillCanvas('#f1e9db') + repeatShape(15, drawHoleRow);
 }
 
-const BACKDROPS = {
+export const BACKDROPS = {
   concrete: drawConcrete(),
   cuttingMat: drawCuttingMat(),
   pegboard: drawPegboard(),

@@ -30,8 +30,18 @@ function rasterizeShapes(shapes: string): Promise<Buffer> {
 
 /** Blurs a reduced silhouette of `partPixels`, which is much faster than an SVG shadow filter. */
 async function renderShadow(partPixels: Buffer): Promise<Buffer> {
-  const reducedPixels = await sharp(partPixels, { raw: RAW_FORMAT }).resize(SHADOW_BLUR_SIZE).blur(1.8).linear([0, 0, 0, 0.45], [0, 0, 0, 0]).raw().toBuffer();
-  return sharp(reducedPixels, { raw: { ...RAW_FORMAT, width: SHADOW_BLUR_SIZE, height: SHADOW_BLUR_SIZE } }).resize(PHOTO_SIZE, PHOTO_SIZE, { kernel: 'linear' }).raw().toBuffer();
+  const reducedPixels = await sharp(partPixels, { raw: RAW_FORMAT })
+    .resize(SHADOW_BLUR_SIZE)
+    .blur(1.8)
+    .linear([0, 0, 0, 0.45], [0, 0, 0, 0])
+    .raw()
+    .toBuffer();
+  return sharp(reducedPixels, {
+    raw: { ...RAW_FORMAT, width: SHADOW_BLUR_SIZE, height: SHADOW_BLUR_SIZE },
+  })
+    .resize(PHOTO_SIZE, PHOTO_SIZE, { kernel: 'linear' })
+    .raw()
+    .toBuffer();
 }
 
 function getBackdropPixels(name: BackdropName): Promise<Buffer> {
@@ -40,7 +50,10 @@ function getBackdropPixels(name: BackdropName): Promise<Buffer> {
   return pixels;
 }
 
-function getViewTransform({ closeUpCenter: [x, y], hasText }: PartDrawing, viewIndex: number): string {
+function getViewTransform(
+  { closeUpCenter: [x, y], hasText }: PartDrawing,
+  viewIndex: number,
+): string {
   switch (viewIndex) {
     case 0:
       return 'scale(1)';
@@ -53,8 +66,15 @@ function getViewTransform({ closeUpCenter: [x, y], hasText }: PartDrawing, viewI
   }
 }
 
-/** Renders one view of a part as a square JPEG of `PHOTO_SIZE` pixels. */
-export async function renderPartPhoto({ part, colorVariant, viewIndex }: PartPhotoOptions): Promise<Buffer> {
+/**
+ * Renders one view of a part as a square JPEG of `PHOTO_SIZE` pixels. The work runs on the libuv
+ * thread pool, so concurrent calls use several cores.
+ */
+export async function renderPartPhoto({
+  part,
+  colorVariant,
+  viewIndex,
+}: PartPhotoOptions): Promise<Buffer> {
   const drawing = PART_DRAWINGS[part];
   const shapes = transformShapes(
     `translate(${PHOTO_SIZE / 2} ${PHOTO_SIZE / 2}) ${getViewTransform(drawing, viewIndex)}`,
@@ -64,7 +84,10 @@ export async function renderPartPhoto({ part, colorVariant, viewIndex }: PartPho
   const shadowPixels = await renderShadow(partPixels);
   const backdropPixels = await getBackdropPixels(colorVariant.backdrop);
   return sharp(backdropPixels, { raw: RAW_FORMAT })
-    .composite([{ input: shadowPixels, raw: RAW_FORMAT, ...SHADOW_OFFSET }, { input: partPixels, raw: RAW_FORMAT }])
+    .composite([
+      { input: shadowPixels, raw: RAW_FORMAT, ...SHADOW_OFFSET },
+      { input: partPixels, raw: RAW_FORMAT },
+    ])
     .jpeg({ quality: 88 })
     .toBuffer();
 }

@@ -61,5 +61,7 @@ export function repeatShape(count: number, drawShape: (index: number) => string)
 }
 
 export function repeatAroundOrigin(count: number, ...shapes: string[]): string {
-  return repeatShape(count, index => transformShapes(`rotate(${(index * 360) / count})`, ...shapes));
+  return repeatShape(count, index =>
+    transformShapes(`rotate(${(index * 360) / count})`, ...shapes),
+  );
 }

@@ -1,7 +1,25 @@
 import { CHROME, HIGHLIGHT_FILL, IRON, SHADE_FILL, type Material } from './materials';
-import { clipShapes, drawCircle, drawEllipse, drawLine, drawPath, getCirclePath, getPolarPoint, getPolygonPath, repeatShape, transformShapes, type Point, type Radii } from './shapes';
+import {
+  clipShapes,
+  drawCircle,
+  drawEllipse,
+  drawLine,
+  drawPath,
+  getCirclePath,
+  getPolarPoint,
+  getPolygonPath,
+  repeatShape,
+  transformShapes,
+  type Point,
+  type Radii,
+} from './shapes';
 
-export function drawHighlight(center: Point, radii: Radii, degrees: number, opacity: number): string {
+export function drawHighlight(
+  center: Point,
+  radii: Radii,
+  degrees: number,
+  opacity: number,
+): string {
   return `<g opacity="${opacity}" transform="rotate(${degrees} ${center.join()})">${drawEllipse(center, radii, HIGHLIGHT_FILL)}</g>`;
 }
 
@@ -31,7 +49,10 @@ export function drawRing(center: Point, radius: number, width: number, material:
 export function drawPlate(outline: string, thickness: number, material: Material): string {
   return [
     transformShapes(`translate(${thickness / 2} ${thickness})`, drawPath(outline, material.dark)),
-    transformShapes(`translate(${thickness / 4} ${thickness / 2})`, drawPath(outline, material.dark)),
+    transformShapes(
+      `translate(${thickness / 4} ${thickness / 2})`,
+      drawPath(outline, material.dark),
+    ),
     drawPath(outline, material.flat),
     drawLine(outline, `${material.light}b0`, 2),
   ].join('');
@@ -52,7 +73,9 @@ export function drawBody(outline: string, material: Material, ...decorations: st
 }
 
 export function drawBolt(center: Point, radius: number): string {
-  const socketCorners = [0, 60, 120, 180, 240, 300].map(degrees => getPolarPoint(radius / 2, degrees));
+  const socketCorners = [0, 60, 120, 180, 240, 300].map(degrees =>
+    getPolarPoint(radius / 2, degrees),
+  );
   return transformShapes(
     `translate(${center.join()})`,
     drawCircle([1, 1], radius + 2, '#0007'),

@@ -1,5 +1,16 @@
 import { ALUMINUM, CHROME, GOLD, IRON, RUBBER, WHITE, type Material } from '../materials';
-import { clipShapes, drawCircle, drawEllipse, drawLine, drawPath, drawRect, getCirclePath, getPolarPoint, repeatShape, transformShapes } from '../shapes';
+import {
+  clipShapes,
+  drawCircle,
+  drawEllipse,
+  drawLine,
+  drawPath,
+  drawRect,
+  getCirclePath,
+  getPolarPoint,
+  repeatShape,
+  transformShapes,
+} from '../shapes';
 import { drawBody, drawBolt, drawPlate, drawRing, drawShade, drawTube } from '../solids';
 
 function drawCarburetorBody(paint: Material): string {
@@ -20,7 +31,11 @@ function drawCarburetorBody(paint: Material): string {
     transformShapes('rotate(180)', drawCircle([0, 0], 100, paint.convex)),
     drawRing([0, 0], 110, 22, paint),
     drawCircle([0, 0], 66, '#07080a'),
-    clipShapes(getCirclePath([0, 0], 62), drawPath('M-70-70H70V6Q0-26-70 6Z', IRON.vertical), drawTube('M0-8V70', 7, GOLD)),
+    clipShapes(
+      getCirclePath([0, 0], 62),
+      drawPath('M-70-70H70V6Q0-26-70 6Z', IRON.vertical),
+      drawTube('M0-8V70', 7, GOLD),
+    ),
   ].join('');
 }
 
@@ -40,20 +55,29 @@ export function drawCarburetor(paint: Material): string {
 export function drawPiston(paint: Material): string {
   const skirt = 'M-160-300H160V-60Q150-30 104-24Q84-84 0-84T-104-24Q-150-30-160-60Z';
   return [
-    repeatShape(3, index => drawRing([-205 + index * 22, -130 - index * 34], 128, 9, index === 1 ? GOLD : IRON)),
+    repeatShape(3, index =>
+      drawRing([-205 + index * 22, -130 - index * 34], 128, 9, index === 1 ? GOLD : IRON),
+    ),
     transformShapes(
       'translate(30 6) rotate(28) scale(.98)',
-      drawPlate(`M-36-110H36L44 110Q50 160 104 184H122V290H100A112 112 0 0 1-100 290H-122V184H-104Q-50 160-44 110Z${getCirclePath([0, 244], 70)}`, 14, paint),
+      drawPlate(
+        `M-36-110H36L44 110Q50 160 104 184H122V290H100A112 112 0 0 1-100 290H-122V184H-104Q-50 160-44 110Z${getCirclePath([0, 244], 70)}`,
+        14,
+        paint,
+      ),
       drawPath('M-14-70H14L20 130Q0 146-20 130Z', '#0005'),
       drawRing([0, 244], 72, 12, GOLD),
       drawLine('M-122 244H-80M80 244H122', '#000a', 3),
       drawRect([-124, 290, 30, 30], 4, CHROME.vertical),
       drawRect([96, 290, 30, 30], 4, CHROME.vertical),
       drawPath(skirt, ALUMINUM.vertical),
-      clipShapes(skirt, repeatShape(3, index => {
-        const groove = `M-160 ${-276 + index * 24}a160 40 0 0 0 320 0`;
-        return drawLine(groove, '#fff9', 12) + drawLine(groove, IRON.dark, 8);
-      })),
+      clipShapes(
+        skirt,
+        repeatShape(3, index => {
+          const groove = `M-160 ${-276 + index * 24}a160 40 0 0 0 320 0`;
+          return drawLine(groove, '#fff9', 12) + drawLine(groove, IRON.dark, 8);
+        }),
+      ),
       drawEllipse([0, -300], [160, 42], CHROME.flat),
       drawEllipse([0, -302], [132, 31], ALUMINUM.convex),
       drawEllipse([-56, -302], [42, 15], '#0003'),
@@ -93,7 +117,11 @@ export function drawCylinderHead(paint: Material): string {
     repeatShape(4, index => drawTube(`M-62 ${-210 + index * 20}h80`, 7, IRON)),
     drawBolt([-158, -140], 16),
     drawBolt([114, -140], 16),
-    drawPlate('M-140 40Q-140 16-70-14Q0-66 70-14Q140 16 140 40T70 94Q0 146-70 94Q-140 64-140 40Z', 12, ALUMINUM),
+    drawPlate(
+      'M-140 40Q-140 16-70-14Q0-66 70-14Q140 16 140 40T70 94Q0 146-70 94Q-140 64-140 40Z',
+      12,
+      ALUMINUM,
+    ),
     drawCircle([0, 40], 58, '#08090b'),
     drawRing([0, 40], 58, 12, GOLD),
     drawBolt([-106, 40], 15),
@@ -107,7 +135,8 @@ function getSprocketOutline(toothCount: number, radius: number): string {
     getPolarPoint(radius + height, position * pitchDegrees).join();
   const teeth = repeatShape(
     toothCount,
-    index => `L${getToothPoint(0, index + 0.16)}C${getToothPoint(-36, index + 0.3)} ${getToothPoint(-36, index + 0.86)} ${getToothPoint(0, index + 1)}`,
+    index =>
+      `L${getToothPoint(0, index + 0.16)}C${getToothPoint(-36, index + 0.3)} ${getToothPoint(-36, index + 0.86)} ${getToothPoint(0, index + 1)}`,
   );
   return `M${getToothPoint(0, 0)}${teeth}Z`;
 }
@@ -124,6 +153,9 @@ export function drawSprocket(paint: Material): string {
       drawPlate(getSprocketOutline(42, 326) + rearHoles, 10, paint),
       drawLine(getCirclePath([0, 0], 278) + getCirclePath([0, 0], 150), `${paint.dark}80`, 3),
     ),
-    transformShapes('translate(262 270)', drawPlate(getSprocketOutline(15, 122) + getSprocketOutline(8, 50), 12, CHROME)),
+    transformShapes(
+      'translate(262 270)',
+      drawPlate(getSprocketOutline(15, 122) + getSprocketOutline(8, 50), 12, CHROME),
+    ),
   ].join('');
 }

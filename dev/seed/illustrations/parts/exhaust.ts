@@ -1,5 +1,14 @@
 import { ALUMINUM, CHROME, GOLD, HEAT_TINT_FILL, IRON, RUBBER, type Material } from '../materials';
-import { clipShapes, drawEllipse, drawLine, drawPath, drawRect, getCirclePath, repeatShape, transformShapes } from '../shapes';
+import {
+  clipShapes,
+  drawEllipse,
+  drawLine,
+  drawPath,
+  drawRect,
+  getCirclePath,
+  repeatShape,
+  transformShapes,
+} from '../shapes';
 import { drawBody, drawBolt, drawHighlight, drawPlate, drawTube } from '../solids';
 
 function drawRetainingSpring(y: number): string {
@@ -22,13 +31,32 @@ export function drawSlipOnExhaust(paint: Material): string {
     drawRetainingSpring(-22),
     drawRetainingSpring(26),
     drawPath(canister, paint.horizontal),
-    clipShapes(canister, drawRect([-160, -100, 190, 200], 0, HEAT_TINT_FILL), drawHighlight([60, -46], [230, 13], -2, 0.9)),
-    drawBody('M226-101H300Q330-100 342-70L378 40Q384 70 350 80L226 101Z', RUBBER, drawHighlight([290, -55], [70, 20], 8, 0.4)),
-    transformShapes('translate(352 -6) rotate(-17)', drawEllipse([0, 0], [27, 58], CHROME.flat), drawEllipse([2, 0], [19, 48], '#050506')),
+    clipShapes(
+      canister,
+      drawRect([-160, -100, 190, 200], 0, HEAT_TINT_FILL),
+      drawHighlight([60, -46], [230, 13], -2, 0.9),
+    ),
+    drawBody(
+      'M226-101H300Q330-100 342-70L378 40Q384 70 350 80L226 101Z',
+      RUBBER,
+      drawHighlight([290, -55], [70, 20], 8, 0.4),
+    ),
+    transformShapes(
+      'translate(352 -6) rotate(-17)',
+      drawEllipse([0, 0], [27, 58], CHROME.flat),
+      drawEllipse([2, 0], [19, 48], '#050506'),
+    ),
     drawRect([-168, -81, 28, 162], 4, CHROME.horizontal),
     drawRect([208, -103, 28, 206], 4, CHROME.horizontal),
-    repeatShape(4, index => drawBolt([-154, -57 + index * 38], 5) + drawBolt([222, -75 + index * 50], 5)),
-    drawPlate(`M52-88L58-160a22 22 0 0 1 44 0L104-88Z${getCirclePath([80, -156], 10)}`, 5, ALUMINUM),
+    repeatShape(
+      4,
+      index => drawBolt([-154, -57 + index * 38], 5) + drawBolt([222, -75 + index * 50], 5),
+    ),
+    drawPlate(
+      `M52-88L58-160a22 22 0 0 1 44 0L104-88Z${getCirclePath([80, -156], 10)}`,
+      5,
+      ALUMINUM,
+    ),
     drawRect([50, -97, 56, 194], 5, RUBBER.horizontal),
     drawRect([58, -98, 40, 196], 3, IRON.horizontal),
   );
@@ -57,7 +85,11 @@ export function drawFullExhaust(paint: Material): string {
       'translate(-110 214) rotate(-18)',
       drawPath('M0-66L100-36H150V36H100L0 66Z', paint.horizontal),
       drawPath('M0-66L100-36H150V36H100L0 66Z', HEAT_TINT_FILL),
-      drawPlate(`M290-50L316-120a18 18 0 0 1 34 0L370-50Z${getCirclePath([333, -112], 8)}`, 4, ALUMINUM),
+      drawPlate(
+        `M290-50L316-120a18 18 0 0 1 34 0L370-50Z${getCirclePath([333, -112], 8)}`,
+        4,
+        ALUMINUM,
+      ),
       drawPath('M140-38L220-62L470-76V76L220 62L140 38Z', paint.horizontal),
       drawHighlight([330, -34], [160, 10], -2, 0.9),
       drawRect([132, -42, 20, 84], 4, CHROME.horizontal),

@@ -1,6 +1,24 @@
 import { CHROME, GLASS, GOLD, IRON, RUBBER, SMOKE, type Material } from '../materials';
-import { clipShapes, drawCircle, drawLine, drawPath, drawRect, drawStitches, getCirclePath, repeatShape, transformShapes } from '../shapes';
-import { drawBody, drawBolt, drawHighlight, drawPlate, drawRing, drawShade, drawTube } from '../solids';
+import {
+  clipShapes,
+  drawCircle,
+  drawLine,
+  drawPath,
+  drawRect,
+  drawStitches,
+  getCirclePath,
+  repeatShape,
+  transformShapes,
+} from '../shapes';
+import {
+  drawBody,
+  drawBolt,
+  drawHighlight,
+  drawPlate,
+  drawRing,
+  drawShade,
+  drawTube,
+} from '../solids';
 
 export function drawFuelTank(paint: Material): string {
   const stripe = 'M-350 30C-220-70 20-40 360 96';
@@ -24,7 +42,11 @@ export function drawFuelTank(paint: Material): string {
       drawPath('M-286-70C-240-164-100-178 30-142C-90-154-210-146-286-70Z', '#fffb'),
       drawHighlight([170, -40], [120, 12], 40, 0.6),
     ),
-    drawBody('M70 40Q74 14 104 18L236 64Q270 84 260 116Q254 132 226 132H104Q72 130 70 100Z', RUBBER, repeatShape(5, index => drawLine(`M70 ${42 + index * 18}H270`, '#0008', 4))),
+    drawBody(
+      'M70 40Q74 14 104 18L236 64Q270 84 260 116Q254 132 226 132H104Q72 130 70 100Z',
+      RUBBER,
+      repeatShape(5, index => drawLine(`M70 ${42 + index * 18}H270`, '#0008', 4)),
+    ),
   );
 }
 
@@ -33,7 +55,11 @@ export function drawSeat(paint: Material): string {
   const drawPleat = (index: number) => {
     const x = -270 + index * 54;
     const seam = `M${x + 44}-170Q${x - 10}-60 ${x} 80`;
-    return drawHighlight([x + 34, -40 - index * 4], [20, 76], 10, 0.26) + drawLine(seam, '#0007', 6) + drawStitches(seam);
+    return (
+      drawHighlight([x + 34, -40 - index * 4], [20, 76], 10, 0.26) +
+      drawLine(seam, '#0007', 6) +
+      drawStitches(seam)
+    );
   };
   return transformShapes(
     'rotate(-14) scale(1.03 1.16)',
@@ -46,7 +72,9 @@ export function drawSeat(paint: Material): string {
       drawPath(`${piping}H400V200H-400Z`, '#0003'),
       drawTube(piping, 10, paint),
     ),
-    repeatShape(10, index => drawCircle([-290 + index * 66, 112 - index * index * 0.34], 7, CHROME.convex)),
+    repeatShape(10, index =>
+      drawCircle([-290 + index * 66, 112 - index * index * 0.34], 7, CHROME.convex),
+    ),
   );
 }
 
@@ -72,7 +100,11 @@ export function drawCowl(paint: Material): string {
       transformShapes('scale(-1 1)', sideDetails),
       drawPath('M-50 44H50L0 122Z', RUBBER.dark),
     ),
-    drawBody('M0 6L-84-24L-176-180L-132-320Q0-364 132-320L176-180L84-24Z', SMOKE, drawPath('M-120-270Q-90-316-40-320Q-84-190-56-50Q-130-140-120-270Z', '#fff4')),
+    drawBody(
+      'M0 6L-84-24L-176-180L-132-320Q0-364 132-320L176-180L84-24Z',
+      SMOKE,
+      drawPath('M-120-270Q-90-316-40-320Q-84-190-56-50Q-130-140-120-270Z', '#fff4'),
+    ),
     [-1, 1].map(side => drawBolt([side * 152, -180], 7) + drawBolt([side * 88, -52], 7)).join(''),
   );
 }
@@ -84,7 +116,11 @@ function drawMirror(paint: Material): string {
     repeatShape(5, index => drawLine(`M52 ${306 + index * 7}h20`, '#0007', 2)),
     drawRect([38, 252, 48, 44], 6, paint.vertical),
     drawCircle([0, -150], 142, GLASS.convex),
-    clipShapes(getCirclePath([0, -150], 142), drawPath('M-150-90L40-300H110L-150-10Z', '#fff8'), drawPath('M-110-10L140-290H160L-90-10Z', '#fff6')),
+    clipShapes(
+      getCirclePath([0, -150], 142),
+      drawPath('M-150-90L40-300H110L-150-10Z', '#fff8'),
+      drawPath('M-110-10L140-290H160L-90-10Z', '#fff6'),
+    ),
     drawRing([0, -150], 144, 20, paint),
   ].join('');
 }

@@ -1,5 +1,24 @@
-import { CHROME, HEAT_TINT_FILL, IRON, PAINTS, RED, RUBBER, SMOKE, WHITE, type Material } from '../materials';
-import { drawCircle, drawEllipse, drawLine, drawPath, drawRect, drawStitches, repeatShape, transformShapes } from '../shapes';
+import {
+  CHROME,
+  HEAT_TINT_FILL,
+  IRON,
+  PAINTS,
+  RED,
+  RUBBER,
+  SMOKE,
+  WHITE,
+  type Material,
+} from '../materials';
+import {
+  drawCircle,
+  drawEllipse,
+  drawLine,
+  drawPath,
+  drawRect,
+  drawStitches,
+  repeatShape,
+  transformShapes,
+} from '../shapes';
 import { drawBody, drawBolt, drawHighlight, drawRing, drawShade, drawTube } from '../solids';
 
 export function drawFullFaceHelmet(paint: Material): string {
@@ -19,7 +38,11 @@ export function drawFullFaceHelmet(paint: Material): string {
       drawLine('M-300 170L-244 180M-292 190L-238 198', IRON.light, 4),
     ),
     drawTube('M-226 286Q20 250 256 186', 24, RUBBER),
-    drawLine('M-282-104Q-110-124 56-78Q100-40 62 14Q-90 122-322 102Q-318 0-282-104Z', RUBBER.dark, 18),
+    drawLine(
+      'M-282-104Q-110-124 56-78Q100-40 62 14Q-90 122-322 102Q-318 0-282-104Z',
+      RUBBER.dark,
+      18,
+    ),
     drawBody(
       'M-288-104Q-110-124 56-78Q100-40 62 14Q-90 118-330 98Q-326 0-288-104Z',
       SMOKE,
@@ -36,7 +59,11 @@ export function drawJetHelmet(paint: Material): string {
   const faceTrim = 'M-282-70Q-150-84-96-40C-50 0-110 110-70 180Q-40 226 40 212L254 160';
   return transformShapes(
     'translate(20 -16) rotate(-4) scale(1.04)',
-    drawBody('M-270-70C-230 0-250 90-200 160Q-170 196-110 184L60 150V-90Z', RUBBER, drawStitches('M-236-50C-200 20-214 90-170 156')),
+    drawBody(
+      'M-270-70C-230 0-250 90-200 160Q-170 196-110 184L60 150V-90Z',
+      RUBBER,
+      drawStitches('M-236-50C-200 20-214 90-170 156'),
+    ),
     drawLine('M-170 170C-170 330-40 360-10 200', PAINTS.brown.base, 28),
     drawStitches('M-170 190C-160 330-40 356-12 214'),
     drawRing([-76, 302], 21, 8, CHROME),
@@ -51,7 +78,9 @@ export function drawJetHelmet(paint: Material): string {
     ),
     drawTube(faceTrim, 22, PAINTS.brown),
     drawBody('M-104-76Q-180-130-268-122L-372-62Q-240-52-104-76Z', PAINTS.black),
-    repeatShape(3, index => drawCircle([-250 + index * 52, -106 + index * index * 5], 9, CHROME.convex)),
+    repeatShape(3, index =>
+      drawCircle([-250 + index * 52, -106 + index * index * 5], 9, CHROME.convex),
+    ),
     drawBolt([0, 140], 11),
   );
 }
@@ -103,9 +132,16 @@ function drawGlove(paint: Material): string {
     drawTube('M-130 4l-12-26', 26, paint),
     ...fingerPaths.map(path => drawTube(path, 54, RUBBER) + drawStitches(path)),
     ...protectorPaths.map(path => drawTube(path, 28, paint)),
-    drawBody('M-98-90Q0-124 108-74Q120 50 84 150H-80Q-112 50-98-90Z', RUBBER, drawPath('M-104 30L116-6V40L-94 96Z', paint.flat), drawLine('M-94 108L116 54', WHITE.base, 8)),
+    drawBody(
+      'M-98-90Q0-124 108-74Q120 50 84 150H-80Q-112 50-98-90Z',
+      RUBBER,
+      drawPath('M-104 30L116-6V40L-94 96Z', paint.flat),
+      drawLine('M-94 108L116 54', WHITE.base, 8),
+    ),
     drawBody('M-88-76Q0-108 98-62L94-12Q0-40-86-14Z', IRON),
-    repeatShape(4, index => drawEllipse([-60 + index * 43, -56 + (index - 1) ** 2 * 3], [17, 22], PAINTS.black.convex)),
+    repeatShape(4, index =>
+      drawEllipse([-60 + index * 43, -56 + (index - 1) ** 2 * 3], [17, 22], PAINTS.black.convex),
+    ),
     drawBody('M-82 140H86L116 290Q0 322-108 290Z', paint, drawStitches('M-100 272Q0 302 110 272')),
     drawRect([-90, 128, 182, 44], 12, RUBBER.horizontal),
     drawRect([-46, 200, 100, 56], 18, RUBBER.convex),

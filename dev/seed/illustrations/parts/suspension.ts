@@ -1,5 +1,13 @@
 import { ALUMINUM, CHROME, GOLD, IRON, RED, RUBBER, type Material } from '../materials';
-import { drawCircle, drawLine, drawPath, drawRect, getCirclePath, repeatShape, transformShapes } from '../shapes';
+import {
+  drawCircle,
+  drawLine,
+  drawPath,
+  drawRect,
+  getCirclePath,
+  repeatShape,
+  transformShapes,
+} from '../shapes';
 import { drawBody, drawBolt, drawPlate, drawRing, drawTube } from '../solids';
 
 function drawShockAbsorber(paint: Material): string {
@@ -12,7 +20,9 @@ function drawShockAbsorber(paint: Material): string {
     drawRect([78, -180, 76, 50], 0, RUBBER.vertical),
     drawBody('M-36-284H40L140-268Q158-264 158-244V-224H40V-200H-36Z', ALUMINUM),
     drawBolt([116, -246], 12),
-    repeatShape(8, index => drawLine(`M52 ${-132 + index * 46}L-52 ${-108 + index * 46}`, paint.dark, 19)),
+    repeatShape(8, index =>
+      drawLine(`M52 ${-132 + index * 46}L-52 ${-108 + index * 46}`, paint.dark, 19),
+    ),
     drawRect([-12, 0, 24, 250], 0, CHROME.vertical),
     drawRect([-36, -210, 72, 270], 8, ALUMINUM.vertical),
     drawRect([-28, 190, 56, 50], 12, RUBBER.vertical),
@@ -37,7 +47,11 @@ function drawForkLeg(paint: Material): string {
     drawPath('M-33-374H33V-200L38-170V90H-38V-170L-33-200Z', paint.vertical),
     drawRect([-43, 70, 86, 50], 7, paint.vertical),
     drawRect([-36, 118, 72, 16], 5, RUBBER.vertical),
-    drawPlate(`M20 280L76 214Q98 204 100 232L92 340L20 366Z${getCirclePath([82, 236], 8)}M48 296L72 270V326L48 332Z`, 6, IRON),
+    drawPlate(
+      `M20 280L76 214Q98 204 100 232L92 340L20 366Z${getCirclePath([82, 236], 8)}M48 296L72 270V326L48 332Z`,
+      6,
+      IRON,
+    ),
     drawRect([-37, 268, 74, 124], 20, IRON.vertical),
     drawCircle([0, 352], 19, '#08090b'),
     drawRing([0, 352], 20, 8, CHROME),

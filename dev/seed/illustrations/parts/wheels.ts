@@ -1,5 +1,15 @@
 import { CHROME, RUBBER, type Material } from '../materials';
-import { clipShapes, drawCircle, drawLine, drawPath, drawRect, getCirclePath, getPolarPoint, repeatShape, transformShapes } from '../shapes';
+import {
+  clipShapes,
+  drawCircle,
+  drawLine,
+  drawPath,
+  drawRect,
+  getCirclePath,
+  getPolarPoint,
+  repeatShape,
+  transformShapes,
+} from '../shapes';
 import { drawBody, drawBolt, drawHighlight, drawRing, drawTube } from '../solids';
 
 export function drawWheel(paint: Material): string {
@@ -35,11 +45,18 @@ export function drawTire(paint: Material): string {
   const drawGroove = (index: number) => {
     const degrees = -96 + index * 12;
     const groove = `M${getTreadPoint(degrees + 13, 14)}Q${getTreadPoint(degrees + 10, 54)} ${getTreadPoint(degrees, 76)}M${getTreadPoint(degrees + 6, 96)}Q${getTreadPoint(degrees + 16, 120)} ${getTreadPoint(degrees + 19, 156)}`;
-    return transformShapes('translate(1 4)', drawLine(groove, '#ffffff28', 10)) + drawLine(groove, '#030304', 10);
+    return (
+      transformShapes('translate(1 4)', drawLine(groove, '#ffffff28', 10)) +
+      drawLine(groove, '#030304', 10)
+    );
   };
   return transformShapes(
     'rotate(14) translate(-10 0)',
-    clipShapes(opening, drawPath(`M-300-300H200V300H-300Z${farOpening}`, RUBBER.dark), drawLine(farOpening, RUBBER.base, 18)),
+    clipShapes(
+      opening,
+      drawPath(`M-300-300H200V300H-300Z${farOpening}`, RUBBER.dark),
+      drawLine(farOpening, RUBBER.base, 18),
+    ),
     drawBody(
       `M-70-346Q10-362 90-346A220 346 0 0 1 90 346Q10 362-70 346A220 346 0 0 1-70-346Z${opening}`,
       RUBBER,
