@@ -1,0 +1,31 @@
+import type { ServerContext } from '@gareichi/server/context';
+import { parseInput } from '@gareichi/server/http/requestParsing';
+import type { Hono } from 'hono';
+import { z } from 'zod';
+import type { MovableClock } from './movableClock';
+import type { Outbox } from './outbox';
+
+const clockBodySchema = z.object({ now: z.iso.datetime({ offset: true }).nullable() });
+
+export interface StandIns {
+  clock: MovableClock;
+  outbox: Outbox;
+}
+
+export function mountDevRoutes(
+  app: Hono,
+  context: ServerContext,
+  { clock, outbox }: StandIns,
+): void {
+  app.post('/dev/clock', async c => {
+    const { now } = parseInput(clockBodySchema, await c.req.json(), 'en');
+    clock.moveTo(now === null ? null : new Date(now));
+    await context.jobQueue.runDueWork(context);
+    return c.json({ now: clock.now() });
+  });
+
+  app.get('/dev/outbox', async c => {
+    await context.jobQueue.drainJobs();
+    return c.json({ items: outbox.messages });
+  });
+}

@@ -1,0 +1,86 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { ServerContext, ServerServices } from '@gareichi/server/context';
+import { createServer } from '@gareichi/server/createServer';
+import { createLogger } from '@gareichi/server/logger';
+import type { MediaStore } from '@gareichi/server/media/mediaStore';
+import { getRequestListener } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import type { Hono } from 'hono';
+import { mountDevRoutes, type StandIns } from './devRoutes';
+import { MovableClock } from './movableClock';
+import { Outbox } from './outbox';
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  mediaStore: MediaStore;
+  tokenSecret: string;
+  /** Defaults to a free port. */
+  port?: number;
+  /** Defaults to loopback. */
+  host?: string;
+  publicUrl?: string;
+  /** The output of `buildBrowserApp`, to serve under `/app/`. */
+  browserAppDirectory?: string;
+  /** Returns the services that replace the stand-ins in `services`. */
+  overrideServices?: (services: ServerServices) => Partial<ServerServices>;
+}
+
+export interface DevServer extends StandIns {
+  url: string;
+  app: Hono;
+  context: ServerContext;
+  close: () => Promise<void>;
+}
+
+function mountBrowserApp(app: Hono, directory: string): void {
+  app.get(
+    '/app/*',
+    serveStatic({ root: directory, rewriteRequestPath: path => path.slice('/app'.length) }),
+  );
+  app.get('/app/*', serveStatic({ root: directory, path: 'index.html' }));
+}
+
+/** Starts the real server with a stand-in for every outside service, and adds the `/dev` routes. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { databaseUrl, mediaStore, tokenSecret, port = 0, host = '127.0.0.1' } = options;
+  // Listening comes first because the server's own URL contains the port.
+  const httpServer = createHttpServer().listen(port, host);
+  await once(httpServer, 'listening');
+  const url = options.publicUrl ?? `http://${host}:${(httpServer.address() as AddressInfo).port}`;
+
+  const standIns: StandIns = { clock: new MovableClock(), outbox: new Outbox() };
+  const services: ServerServices = {
+    config: {
+      publicUrl: url,
+      tokenSecret,
+    },
+    databaseUrl,
+    mediaStore,
+    logger: createLogger('error'),
+    clock: standIns.clock,
+    mailer: standIns.outbox,
+    smsGateway: standIns.outbox,
+  };
+  const server = await createServer({ ...services, ...options.overrideServices?.(services) });
+
+  mountDevRoutes(server.app, server.context, standIns);
+  if (options.browserAppDirectory) {
+    mountBrowserApp(server.app, options.browserAppDirectory);
+  }
+  const handleRequest = getRequestListener(server.app.fetch);
+  // A request that arrived during start-up has no listener, so its connection is closed.
+  httpServer.closeAllConnections();
+  httpServer.on('request', (request, response) => void handleRequest(request, response));
+
+  return {
+    ...server,
+    ...standIns,
+    url,
+    async close() {
+      httpServer.close().closeAllConnections();
+      await server.close();
+    },
+  };
+}

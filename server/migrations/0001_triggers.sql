@@ -1,0 +1,9 @@
+-- Rules that Drizzle's schema cannot express.
+CREATE FUNCTION reject_modification() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE EXCEPTION 'Table % is append-only: % is not allowed', TG_TABLE_NAME, TG_OP;
+END;
+$$;
+--> statement-breakpoint
+CREATE TRIGGER staff_actions_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON staff_actions
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();

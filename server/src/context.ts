@@ -1,0 +1,35 @@
+import type { Logger } from 'pino';
+import type { Database } from './database/connection';
+import type { JobQueue } from './jobs/jobQueue';
+import type { MediaStore } from './media/mediaStore';
+import type { Mailer, SmsGateway } from './notifications/senders';
+
+/** Business time: deadlines, the weekday rule and every stored timestamp. */
+export interface Clock {
+  now(): Date;
+}
+
+export interface ServerConfig {
+  /** The origin at which clients reach this server, without a trailing slash. */
+  publicUrl: string;
+  /** Signs tokens. At least 32 characters. */
+  tokenSecret: string;
+}
+
+/** What an entry point passes to `createServer`. */
+export interface ServerServices {
+  config: ServerConfig;
+  databaseUrl: string;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  /** `null` disables phone sign-in. */
+  smsGateway: SmsGateway | null;
+  mediaStore: MediaStore;
+}
+
+/** What routes, jobs and scheduled tasks receive. */
+export interface ServerContext extends ServerServices {
+  db: Database;
+  jobQueue: JobQueue;
+}

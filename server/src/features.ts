@@ -1,0 +1,13 @@
+import { accountsFeature } from './accounts/feature';
+import type { Feature } from './feature';
+import { listingsFeature } from './listings/feature';
+import { mediaFeature } from './media/feature';
+import { notificationsFeature } from './notifications/feature';
+
+// prettier-ignore
+export const FEATURES: Feature[] = [
+  accountsFeature,
+  listingsFeature,
+  mediaFeature,
+  notificationsFeature,
+];

@@ -1,0 +1,80 @@
+import type { RouteContract } from '@gareichi/core/api/routeContract';
+import { RequestError } from '@gareichi/core/errors/requestError';
+import { DEFAULT_LANGUAGE, type Language, LANGUAGES } from '@gareichi/core/i18n/language';
+import { createParseOptions, toFieldErrors } from '@gareichi/core/validation/fieldErrors';
+import type { Context } from 'hono';
+import { parseAccept } from 'hono/utils/accept';
+import { z } from 'zod';
+
+export const idempotencyHeaderSchema = z.object({
+  'Idempotency-Key': z.string().min(1).max(200).optional(),
+});
+const uploadFormSchema = z.object({ file: z.instanceof(File) });
+
+export interface ParsedRequest {
+  params: unknown;
+  query: unknown;
+  body: unknown;
+  file: File | undefined;
+  idempotencyKey: string | undefined;
+  language: Language;
+}
+
+export function getRequestLanguage(c: Context): Language {
+  for (const { type: languageTag } of parseAccept(c.req.header('Accept-Language') ?? '')) {
+    const language = LANGUAGES.find(code => code === languageTag.toLowerCase().split('-')[0]);
+    if (language) {
+      return language;
+    }
+  }
+  return DEFAULT_LANGUAGE;
+}
+
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+  language: Language,
+): Output {
+  const result = schema.safeParse(input, createParseOptions(language));
+  if (!result.success) {
+    throw new RequestError('invalid_input', { fields: toFieldErrors(result.error) });
+  }
+  return result.data;
+}
+
+/** A malformed path parameter identifies no resource, so it is a 404. */
+function parsePathParams(schema: z.ZodType, c: Context): unknown {
+  const result = schema.safeParse(c.req.param());
+  if (!result.success) {
+    throw new RequestError('not_found');
+  }
+  return result.data;
+}
+
+function rejectMalformedBody(): never {
+  throw new RequestError('malformed_body');
+}
+
+async function parseUploadedFile(c: Context, language: Language): Promise<File> {
+  const form = await c.req.raw.formData().catch(rejectMalformedBody);
+  return parseInput(uploadFormSchema, { file: form.get('file') }, language).file;
+}
+
+function parseIdempotencyKey(c: Context, language: Language): string | undefined {
+  const headers = { 'Idempotency-Key': c.req.header('Idempotency-Key') };
+  return parseInput(idempotencyHeaderSchema, headers, language)['Idempotency-Key'];
+}
+
+export async function parseRequest(c: Context, contract: RouteContract): Promise<ParsedRequest> {
+  const language = getRequestLanguage(c);
+  return {
+    params: contract.params && parsePathParams(contract.params, c),
+    query: contract.query && parseInput(contract.query, c.req.query(), language),
+    body:
+      contract.body &&
+      parseInput(contract.body, await c.req.json().catch(rejectMalformedBody), language),
+    file: contract.upload && (await parseUploadedFile(c, language)),
+    idempotencyKey: contract.idempotent && parseIdempotencyKey(c, language),
+    language,
+  };
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { SettingsError } from './settingsError';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+export const settingsSchema = z.object({
+  DATABASE_URL: z.string(),
+  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: httpUrlSchema.transform(url => new URL(url).origin),
+  TOKEN_SECRET: z.string().min(32),
+  MEDIA_DIRECTORY: z.string(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  SMS_GATEWAY_URL: httpUrlSchema.optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+});
+
+/** Parses `environment` with `schema`. An empty variable counts as unset. */
+export function readSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables, {
+    error: issue => (issue.input === undefined ? 'not set' : undefined),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map(issue => `${issue.path.join('.')} (${issue.message})`);
+    throw new SettingsError(`Missing or invalid settings: ${problems.join(', ')}`);
+  }
+  return result.data;
+}

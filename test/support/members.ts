@@ -1,0 +1,23 @@
+import { users } from '@gareichi/server/accounts/tables';
+import { eq } from 'drizzle-orm';
+import { type Member, signUpMember } from '../../dev/server/memberClients';
+import type { TestServer } from './testServer';
+
+export { createClient, type Member } from '../../dev/server/memberClients';
+
+type UserColumns = Partial<typeof users.$inferInsert>;
+
+export async function updateUserRow(
+  server: TestServer,
+  userId: string,
+  columns: UserColumns,
+): Promise<void> {
+  await server.context.db.update(users).set(columns).where(eq(users.id, userId));
+}
+
+/** Signs up a member with a verified email. `columns` sets a role, such as `{ isStaff: true }`. */
+export async function createMember(server: TestServer, columns: UserColumns = {}): Promise<Member> {
+  const member = await signUpMember(server);
+  await updateUserRow(server, member.id, { emailVerifiedAt: server.clock.now(), ...columns });
+  return member;
+}
