@@ -2,6 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { DeviceServices } from '../../domain/device/deviceServices';
+import type { LinkConfig } from '../navigation/linking';
 
 export interface InAppBrowserViewProps {
   url: string;
@@ -17,8 +18,8 @@ export interface PlatformUi {
   SheetTextInput: ComponentType<TextInputProps>;
   /** Overrides the options of every screen that is pushed over the tabs. */
   pushedScreenOptions?: NativeStackNavigationOptions;
-  /** The path segment that precedes every screen's link path. */
-  linkBasePath?: string;
+  /** Replaces the paths that links may open, which on a phone are those of listings only. */
+  linkConfig?: LinkConfig;
 }
 
 /** Everything that an entry point passes to `createApp`. */

@@ -1,0 +1,1 @@
+export const STORAGE_KEYS = { settings: 'settings', queryCache: 'queryCache' } as const;

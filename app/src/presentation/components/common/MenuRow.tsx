@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { SpringPressable } from './SpringPressable';
+
+interface MenuRowProps {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  description?: string;
+  /** The current setting or amount, shown before the chevron. */
+  value?: string;
+  variant?: 'plain' | 'danger';
+}
+
+export function MenuRow({
+  label,
+  onPress,
+  icon,
+  description,
+  value,
+  variant = 'plain',
+}: MenuRowProps): ReactElement {
+  const styles = useStyles();
+  const isDanger = variant === 'danger';
+  return (
+    <SpringPressable
+      label={value === undefined ? label : `${label} ${value}`}
+      accessibilityHint={description}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {icon && <Icon icon={icon} color={isDanger ? 'danger' : 'label'} />}
+      <View style={styles.texts}>
+        <AppText color={isDanger ? 'danger' : 'text'}>{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="muted">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      <Icon icon={ChevronRight} color="muted" />
+    </SpringPressable>
+  );
+}
+
+const useStyles = createStyles(({ spacing, sizes }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.field,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%' },
+}));

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { createStyles } from '../../theme/createStyles';
+import { DISABLED_OPACITY } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+
+const THUMB_DIAMETER = 24;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 3;
+
+interface SwitchRowProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  description?: string;
+  disabled?: boolean;
+}
+
+/** A switch whose whole row is the touch target. */
+export function SwitchRow({
+  label,
+  value,
+  onChange,
+  description,
+  disabled = false,
+}: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
+
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      <View style={styles.texts}>
+        <AppText>{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="muted">
+            {description}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.track, value && styles.activeTrack]}>
+        <Animated.View style={[styles.thumb, thumbPosition]} />
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.field,
+    paddingVertical: spacing.sm,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+  texts: { flex: 1 },
+  track: {
+    width: THUMB_DIAMETER + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.round,
+    backgroundColor: colors.control,
+  },
+  activeTrack: { backgroundColor: colors.action },
+  thumb: {
+    width: THUMB_DIAMETER,
+    height: THUMB_DIAMETER,
+    borderRadius: radii.round,
+    backgroundColor: colors.onAction,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { ListingSummary } from '@gareichi/core/api/listingRoutes';
+import { LISTING_STATUS_LABELS } from '@gareichi/core/listings/listingOptions';
+import { formatInteger, formatYen } from '@gareichi/core/money/formatYen';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLanguage } from '../../hooks/useLanguage';
+import { createStyles } from '../../theme/createStyles';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Photo } from '../common/Photo';
+import { SpringPressable } from '../common/SpringPressable';
+import { Row } from '../layout/Stack';
+import { PricePill } from './PricePill';
+
+interface ListingCardProps {
+  listing: ListingSummary;
+  /** Replaces opening the listing's detail screen. */
+  onPress?: () => void;
+}
+
+export function ListingCard({ listing, onPress }: ListingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const styles = useStyles();
+  const { id, name, price, status, likeCount, coverPhoto } = listing;
+  const statusLabel =
+    status === 'sold' ? t('listing.sold') : LISTING_STATUS_LABELS[status][language];
+  const isOnSale = status === 'on_sale';
+
+  return (
+    <SpringPressable
+      label={[name, formatYen(price), ...(isOnSale ? [] : [statusLabel])].join(' ')}
+      onPress={onPress ?? (() => navigation.push('ListingDetail', { listingId: id }))}
+      style={styles.card}
+    >
+      <Photo
+        uri={coverPhoto?.thumbnailUrl}
+        thumbhash={coverPhoto?.thumbhash}
+        label={null}
+        style={styles.photo}
+      />
+      {!isOnSale && (
+        <View style={[styles.badge, status === 'sold' && styles.soldBadge]}>
+          <AppText variant="caption" bold color="onMedia">
+            {statusLabel}
+          </AppText>
+        </View>
+      )}
+      <Row justify="space-between" wrap>
+        <PricePill price={price} />
+        {likeCount > 0 && (
+          <Row gap="xs">
+            <Icon icon={Heart} size="small" color="muted" />
+            <AppText variant="caption" color="muted">
+              {formatInteger(likeCount)}
+            </AppText>
+          </Row>
+        )}
+      </Row>
+      <AppText variant="chip" numberOfLines={2}>
+        {name}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  card: { gap: 6 },
+  photo: { aspectRatio: 1, marginBottom: 2, borderRadius: radii.photo },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderTopLeftRadius: radii.photo,
+    borderBottomRightRadius: radii.photo,
+    backgroundColor: colors.scrim,
+  },
+  soldBadge: { backgroundColor: colors.badge },
+}));

@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+export const ConfirmContext = createContext<Confirm | null>(null);
+
+/** Returns a function that opens a dialog and resolves to whether the user confirmed. */
+export function useConfirm(): Confirm {
+  return useRequiredContext(ConfirmContext, 'ConfirmContext');
+}

@@ -1,0 +1,48 @@
+import type { CategoryId } from '@gareichi/core/listings/listingOptions';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Search: { q?: string; category?: CategoryId; savedSearchId?: string } | undefined;
+  Notifications: undefined;
+  MyPage: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  ListingDetail: { listingId: string };
+  Seller: { userId: string };
+
+  Sell: { draftId?: string; editListingId?: string; copyListingId?: string } | undefined;
+
+  Purchase: { listingId: string };
+  PaymentCode: { orderId: string };
+  TransactionRoom: { orderId: string };
+
+  Proceeds: undefined;
+  BankAccount: undefined;
+
+  SignIn: undefined;
+  SignUp: undefined;
+  Profile: undefined;
+  Settings: undefined;
+
+  Addresses: undefined;
+  AddressForm: { addressId?: string } | undefined;
+
+  /** The screen closes when it reaches a page whose URL starts with `returnUrl`. */
+  InAppBrowser: { url: string; title: string; returnUrl?: string };
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;

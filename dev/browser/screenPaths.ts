@@ -1,0 +1,33 @@
+import type { LinkConfig } from '../../app/src/presentation/navigation/linking';
+import type { RootStackParamList } from '../../app/src/presentation/navigation/types';
+
+/** Gives every screen a URL, so that it can be opened directly and survives a reload. */
+export const BROWSER_LINK_CONFIG: LinkConfig = {
+  path: 'app',
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Home: 'home',
+        Search: 'search',
+        Notifications: 'notifications',
+        MyPage: 'my-page',
+      },
+    },
+    ListingDetail: 'listings/:listingId',
+    Seller: 'sellers/:userId',
+    Sell: 'sell',
+    Purchase: 'listings/:listingId/purchase',
+    PaymentCode: 'orders/:orderId/payment-code',
+    TransactionRoom: 'orders/:orderId',
+    Proceeds: 'proceeds',
+    BankAccount: 'bank-account',
+    SignIn: 'sign-in',
+    SignUp: 'sign-up',
+    Profile: 'profile',
+    Addresses: 'addresses',
+    AddressForm: 'addresses/form',
+    Settings: 'settings',
+    InAppBrowser: 'browser',
+  } satisfies Record<keyof RootStackParamList, unknown>,
+};
