@@ -10,9 +10,9 @@ test('the selected tab survives a reload', async ({ page, openApp }) => {
   await expect(page.getByRole('tab', { name: 'My page', selected: true })).toBeVisible();
 });
 
-test('the Offline banner follows the connection', async ({ context, screen, openApp }) => {
+test('the Offline banner follows the connection', async ({ context, activeScreen, openApp }) => {
   await openApp('/');
-  const banner = screen.getByText('Offline', { exact: true });
+  const banner = activeScreen.getByText('Offline', { exact: true });
 
   await context.setOffline(true);
   await expect(banner).toBeVisible();

@@ -27,7 +27,7 @@ interface TestFixtures {
   /** Opens the app on another device, with its own storage. */
   openSecondApp: OpenApp;
   /** The screen in view on `page`. */
-  screen: Locator;
+  activeScreen: Locator;
   resetClock: void;
 }
 
@@ -94,7 +94,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     await context.close();
   },
 
-  screen: ({ page }, use) => use(getActiveScreen(page)),
+  activeScreen: ({ page }, use) => use(getActiveScreen(page)),
 });
 
 export { expect };
