@@ -117,6 +117,76 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "balance_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "balance_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"order_id" uuid,
+	"payout_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "balance_entries_kind_check" CHECK ("balance_entries"."kind" in ('sale', 'payout', 'payout_fee', 'reversal', 'forfeit')),
+	CONSTRAINT "balance_entries_sign_check" CHECK (case when "balance_entries"."kind" in ('sale', 'reversal') then "balance_entries"."amount" > 0 else "balance_entries"."amount" < 0 end),
+	CONSTRAINT "balance_entries_order_check" CHECK (("balance_entries"."kind" = 'sale') = ("balance_entries"."order_id" is not null)),
+	CONSTRAINT "balance_entries_payout_check" CHECK (("balance_entries"."kind" in ('payout', 'payout_fee', 'reversal')) = ("balance_entries"."payout_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "bank_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"bank_code" text NOT NULL,
+	"branch_code" text NOT NULL,
+	"account_type" text NOT NULL,
+	"account_no" text NOT NULL,
+	"holder_kana" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payout_batch_files" (
+	"batch_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"content" text NOT NULL,
+	"payout_count" integer NOT NULL,
+	"total_net" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payout_batch_files_batch_id_revision_pk" PRIMARY KEY("batch_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payout_batches_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"transfer_date" date NOT NULL,
+	"file_revision" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"confirmed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payouts_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"fee" integer NOT NULL,
+	"net" bigint GENERATED ALWAYS AS (amount - fee) STORED NOT NULL,
+	"status" text NOT NULL,
+	"bank_code" text NOT NULL,
+	"branch_code" text NOT NULL,
+	"account_type" text NOT NULL,
+	"account_no" text NOT NULL,
+	"holder_kana" text NOT NULL,
+	"hold_reason" text,
+	"is_released_while_suspended" boolean DEFAULT false NOT NULL,
+	"batch_id" uuid,
+	"failure_reason" text,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "payouts_status_check" CHECK ("payouts"."status" in ('requested', 'processing', 'paid', 'failed')),
+	CONSTRAINT "payouts_amount_check" CHECK ("payouts"."amount" > "payouts"."fee"),
+	CONSTRAINT "payouts_weekday_check" CHECK (extract(isodow from "payouts"."requested_at" at time zone 'Asia/Tokyo') <= 5),
+	CONSTRAINT "payouts_batch_check" CHECK (("payouts"."status" = 'requested') = ("payouts"."batch_id" is null)),
+	CONSTRAINT "payouts_failure_check" CHECK (("payouts"."status" = 'failed') = ("payouts"."failure_reason" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "staff_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -139,6 +209,12 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_listing_id_listings_id_fk" FOREIGN K
 ALTER TABLE "photos" ADD CONSTRAINT "photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "balance_entries" ADD CONSTRAINT "balance_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "balance_entries" ADD CONSTRAINT "balance_entries_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_batch_files" ADD CONSTRAINT "payout_batch_files_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_sequence_index" ON "users" USING btree ("sequence");--> statement-breakpoint
@@ -149,4 +225,10 @@ CREATE INDEX "photos_media_index" ON "photos" USING btree ("media_id");--> state
 CREATE INDEX "media_owner_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."is_read";--> statement-breakpoint
+CREATE INDEX "balance_entries_user_index" ON "balance_entries" USING btree ("user_id","sequence","amount");--> statement-breakpoint
+CREATE UNIQUE INDEX "balance_entries_order_unique" ON "balance_entries" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "balance_entries_payout_kind_unique" ON "balance_entries" USING btree ("payout_id","kind");--> statement-breakpoint
+CREATE INDEX "payouts_user_index" ON "payouts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "payouts_batch_index" ON "payouts" USING btree ("batch_id","sequence");--> statement-breakpoint
+CREATE INDEX "payouts_requested_index" ON "payouts" USING btree ("sequence") WHERE "payouts"."status" = 'requested';--> statement-breakpoint
 CREATE INDEX "staff_actions_sequence_index" ON "staff_actions" USING btree ("sequence");

@@ -7,3 +7,9 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER staff_actions_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON staff_actions
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+--> statement-breakpoint
+CREATE TRIGGER balance_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON balance_entries
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+--> statement-breakpoint
+CREATE TRIGGER payout_batch_files_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON payout_batch_files
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
