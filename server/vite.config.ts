@@ -6,6 +6,9 @@ export default defineConfig({
   build: {
     ssr: true,
     sourcemap: true,
-    rolldownOptions: { input: ['src/main.ts'], output: { chunkFileNames: '[name].js' } },
+    rolldownOptions: {
+      input: ['src/main.ts', 'src/staffCommand.ts'],
+      output: { chunkFileNames: '[name].js' },
+    },
   },
 });

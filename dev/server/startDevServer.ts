@@ -9,6 +9,7 @@ import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import type { Hono } from 'hono';
 import { mountDevRoutes, type StandIns } from './devRoutes';
+import { mountLegalPages } from './legalPages';
 import { MovableClock } from './movableClock';
 import { Outbox } from './outbox';
 
@@ -55,6 +56,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     config: {
       publicUrl: url,
       tokenSecret,
+      termsUrl: `${url}/dev/terms`,
+      privacyUrl: `${url}/dev/privacy`,
     },
     databaseUrl,
     mediaStore,
@@ -66,6 +69,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const server = await createServer({ ...services, ...options.overrideServices?.(services) });
 
   mountDevRoutes(server.app, server.context, standIns);
+  mountLegalPages(server.app);
   if (options.browserAppDirectory) {
     mountBrowserApp(server.app, options.browserAppDirectory);
   }

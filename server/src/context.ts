@@ -14,6 +14,8 @@ export interface ServerConfig {
   publicUrl: string;
   /** Signs tokens. At least 32 characters. */
   tokenSecret: string;
+  termsUrl: string;
+  privacyUrl: string;
 }
 
 /** What an entry point passes to `createServer`. */

@@ -13,6 +13,8 @@ async function startServer(): Promise<void> {
     config: {
       publicUrl: settings.PUBLIC_URL,
       tokenSecret: settings.TOKEN_SECRET,
+      termsUrl: settings.TERMS_URL,
+      privacyUrl: settings.PRIVACY_URL,
     },
     databaseUrl: settings.DATABASE_URL,
     clock: { now: () => new Date() },

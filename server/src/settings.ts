@@ -9,6 +9,8 @@ export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: httpUrlSchema.transform(url => new URL(url).origin),
   TOKEN_SECRET: z.string().min(32),
+  TERMS_URL: httpUrlSchema,
+  PRIVACY_URL: httpUrlSchema,
   MEDIA_DIRECTORY: z.string(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 

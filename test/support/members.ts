@@ -1,4 +1,4 @@
-import { users } from '@gareichi/server/accounts/tables';
+import { sessions, users } from '@gareichi/server/accounts/tables';
 import { eq } from 'drizzle-orm';
 import { type Member, signUpMember } from '../../dev/server/memberClients';
 import type { TestServer } from './testServer';
@@ -20,4 +20,12 @@ export async function createMember(server: TestServer, columns: UserColumns = {}
   const member = await signUpMember(server);
   await updateUserRow(server, member.id, { emailVerifiedAt: server.clock.now(), ...columns });
   return member;
+}
+
+/** Backdates the member's sign-ins, so that `assertRecentSignIn` rejects them. */
+export async function expireRecentSignIn(server: TestServer, userId: string): Promise<void> {
+  await server.context.db
+    .update(sessions)
+    .set({ authenticatedAt: new Date(0) })
+    .where(eq(sessions.userId, userId));
 }

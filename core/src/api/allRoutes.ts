@@ -1,4 +1,6 @@
+import { addressRoutes } from './addressRoutes';
 import { authRoutes } from './authRoutes';
+import { configRoutes } from './configRoutes';
 import { listingRoutes } from './listingRoutes';
 import { mediaRoutes } from './mediaRoutes';
 import { notificationRoutes } from './notificationRoutes';
@@ -7,7 +9,9 @@ import type { RouteContract } from './routeContract';
 
 /** Every contract of the API. The OpenAPI document is generated from this list. */
 export const ALL_ROUTES: RouteContract[] = [
+  ...Object.values(addressRoutes),
   ...Object.values(authRoutes),
+  ...Object.values(configRoutes),
   ...Object.values(listingRoutes),
   ...Object.values(mediaRoutes),
   ...Object.values(notificationRoutes),

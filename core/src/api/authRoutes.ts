@@ -35,6 +35,14 @@ export const authRoutes = {
     body: tokenPairSchema.pick({ refreshToken: true }),
     response: tokenPairSchema,
   }),
+  reauthenticate: defineRoute({
+    method: 'POST',
+    path: '/auth/reauthenticate',
+    summary: 'Prove your identity again, after a 403 `reauthentication_required`',
+    access: 'member',
+    body: z.object({ password: z.string().min(1).max(MAX_PASSWORD_LENGTH) }),
+    response: emptyResponseSchema,
+  }),
   logOut: defineRoute({
     method: 'POST',
     path: '/auth/logout',

@@ -1,7 +1,8 @@
 import { authRoutes } from '@gareichi/core/api/authRoutes';
+import { configRoutes } from '@gareichi/core/api/configRoutes';
 import { implementRoute } from '../http/implementRoute';
 import { createEmailUser, verifyCredentials } from './passwordAuth';
-import { createSession, refreshSession, revokeSession } from './sessions';
+import { createSession, markSessionAuthenticated, refreshSession, revokeSession } from './sessions';
 import { toCurrentUser } from './userMappers';
 
 export const authHandlers = [
@@ -24,6 +25,18 @@ export const authHandlers = [
   implementRoute(authRoutes.refreshTokens, ({ body }, context) =>
     refreshSession(context, body.refreshToken),
   ),
+
+  implementRoute(authRoutes.reauthenticate, async ({ caller, body }, context) => {
+    await verifyCredentials(context, { email: caller.email ?? '', password: body.password });
+    await markSessionAuthenticated(context, caller.sessionId);
+    return {};
+  }),
+
+  implementRoute(configRoutes.getConfig, (_request, { config, smsGateway }) => ({
+    isPhoneSignInAvailable: smsGateway !== null,
+    termsUrl: config.termsUrl,
+    privacyUrl: config.privacyUrl,
+  })),
 
   implementRoute(authRoutes.logOut, async ({ body }, context) => {
     await revokeSession(context, body.refreshToken);

@@ -58,3 +58,10 @@ export async function revokeSession(
     await db.delete(sessions).where(eq(sessions.id, claims.sid));
   }
 }
+
+export async function markSessionAuthenticated(
+  { db }: ServerContext,
+  sessionId: string,
+): Promise<void> {
+  await db.update(sessions).set({ authenticatedAt: new Date() }).where(eq(sessions.id, sessionId));
+}

@@ -1,4 +1,5 @@
 import { TRADER_STATUSES, USER_TYPES } from '@gareichi/core/accounts/accountFields';
+import { PREFECTURES } from '@gareichi/core/geography/prefectures';
 import { LANGUAGES } from '@gareichi/core/i18n/language';
 import { sql } from 'drizzle-orm';
 import {
@@ -84,4 +85,23 @@ export const blocks = pgTable(
     sequence: defineSequenceColumn(),
   },
   table => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
+);
+
+export const addresses = pgTable(
+  'addresses',
+  {
+    id: defineIdColumn(),
+    sequence: defineSequenceColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    postalCode: text().notNull(),
+    prefecture: text({ enum: PREFECTURES }).notNull(),
+    line1: text().notNull(),
+    line2: text(),
+    /** Domestic digits without separators. */
+    phone: text().notNull(),
+  },
+  table => [index('addresses_user_index').on(table.userId, table.sequence)],
 );
