@@ -129,6 +129,108 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "order_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "orders_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"listing_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"item_name" text NOT NULL,
+	"cover_media_id" uuid,
+	"cover_thumbhash" text,
+	"shipping_payer" text NOT NULL,
+	"price" integer NOT NULL,
+	"payment_method" text NOT NULL,
+	"pay_at" text,
+	"payment_fee" integer NOT NULL,
+	"sales_fee" integer NOT NULL,
+	"seller_net" integer NOT NULL,
+	"status" text NOT NULL,
+	"payment_ref" text,
+	"pay_deadline" timestamp (3) with time zone,
+	"ship_deadline" timestamp (3) with time zone,
+	"receive_deadline" timestamp (3) with time zone,
+	"carrier" text,
+	"tracking_no" text,
+	"address_snapshot" jsonb,
+	"was_payment_refused" boolean DEFAULT false NOT NULL,
+	"has_buyer_rated" boolean DEFAULT false NOT NULL,
+	"has_seller_rated" boolean DEFAULT false NOT NULL,
+	"disputed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_status_check" CHECK ("orders"."status" in ('awaiting_payment', 'paid', 'shipped', 'received', 'completed', 'cancelled')),
+	CONSTRAINT "orders_parties_check" CHECK ("orders"."buyer_id" <> "orders"."seller_id"),
+	CONSTRAINT "orders_amounts_check" CHECK ("orders"."sales_fee" + "orders"."seller_net" = "orders"."price")
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"order_id" uuid NOT NULL,
+	"rater_id" uuid NOT NULL,
+	"ratee_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ratings_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"value" text NOT NULL,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ratings_rater_id_order_id_pk" PRIMARY KEY("rater_id","order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"amount" integer NOT NULL,
+	"status" text NOT NULL,
+	"processor_ref" text,
+	"instructions" jsonb,
+	"captured_payment_id" text,
+	"captured_amount" integer,
+	"captured_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payment_attempts_processorRef_unique" UNIQUE("processor_ref"),
+	CONSTRAINT "payment_attempts_capturedPaymentId_unique" UNIQUE("captured_payment_id"),
+	CONSTRAINT "payment_attempts_status_check" CHECK ("payment_attempts"."status" in ('open', 'captured', 'closed')),
+	CONSTRAINT "payment_attempts_capture_check" CHECK (("payment_attempts"."status" = 'captured') = ("payment_attempts"."captured_amount" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "refunds_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"payment_id" text NOT NULL,
+	"method" text NOT NULL,
+	"amount" integer NOT NULL,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"bank_account" jsonb,
+	"idempotency_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"last_error" text,
+	"next_run_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_paymentId_unique" UNIQUE("payment_id"),
+	CONSTRAINT "refunds_status_check" CHECK ("refunds"."status" in ('pending', 'done', 'failed'))
+);
+--> statement-breakpoint
 CREATE TABLE "balance_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "balance_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -222,6 +324,19 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_listing_id_listings_id_fk" FOREIGN K
 ALTER TABLE "photos" ADD CONSTRAINT "photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_cover_media_id_media_id_fk" FOREIGN KEY ("cover_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_rater_id_users_id_fk" FOREIGN KEY ("rater_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_ratee_id_users_id_fk" FOREIGN KEY ("ratee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payment_attempts_captured_payment_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payment_attempts"("captured_payment_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "balance_entries" ADD CONSTRAINT "balance_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "balance_entries" ADD CONSTRAINT "balance_entries_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -239,6 +354,22 @@ CREATE INDEX "photos_media_index" ON "photos" USING btree ("media_id");--> state
 CREATE INDEX "media_owner_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."is_read";--> statement-breakpoint
+CREATE INDEX "messages_order_index" ON "messages" USING btree ("order_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "order_events_order_index" ON "order_events" USING btree ("order_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_live_listing_index" ON "orders" USING btree ("listing_id") WHERE "orders"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "orders_sequence_index" ON "orders" USING btree ("sequence");--> statement-breakpoint
+CREATE INDEX "orders_buyer_index" ON "orders" USING btree ("buyer_id","sequence");--> statement-breakpoint
+CREATE INDEX "orders_seller_index" ON "orders" USING btree ("seller_id","sequence");--> statement-breakpoint
+CREATE INDEX "orders_status_index" ON "orders" USING btree ("status","sequence");--> statement-breakpoint
+CREATE INDEX "orders_cover_media_index" ON "orders" USING btree ("cover_media_id");--> statement-breakpoint
+CREATE INDEX "orders_disputed_index" ON "orders" USING btree ("sequence") WHERE "orders"."disputed_at" is not null;--> statement-breakpoint
+CREATE INDEX "ratings_ratee_index" ON "ratings" USING btree ("ratee_id","sequence");--> statement-breakpoint
+CREATE INDEX "payment_attempts_order_index" ON "payment_attempts" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payment_attempts_open_index" ON "payment_attempts" USING btree ("order_id") WHERE "payment_attempts"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "refunds_sequence_index" ON "refunds" USING btree ("sequence");--> statement-breakpoint
+CREATE INDEX "refunds_order_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "refunds_due_index" ON "refunds" USING btree ("next_run_at");--> statement-breakpoint
 CREATE INDEX "balance_entries_user_index" ON "balance_entries" USING btree ("user_id","sequence","amount");--> statement-breakpoint
 CREATE UNIQUE INDEX "balance_entries_order_unique" ON "balance_entries" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "balance_entries_payout_kind_unique" ON "balance_entries" USING btree ("payout_id","kind");--> statement-breakpoint
