@@ -13,3 +13,6 @@ CREATE TRIGGER balance_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE O
 --> statement-breakpoint
 CREATE TRIGGER payout_batch_files_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON payout_batch_files
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+--> statement-breakpoint
+-- Search tests thousands of token vectors for one page, so they stay inline and uncompressed.
+ALTER TABLE search_documents ALTER COLUMN tokens SET STORAGE MAIN, SET (toast_tuple_target = 8160);

@@ -3,6 +3,7 @@ import type { Feature } from './feature';
 import { listingsFeature } from './listings/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
+import { searchFeature } from './search/feature';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -10,4 +11,5 @@ export const FEATURES: Feature[] = [
   listingsFeature,
   mediaFeature,
   notificationsFeature,
+  searchFeature,
 ];

@@ -6,6 +6,7 @@ import { mediaRoutes } from './mediaRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { profileRoutes } from './profileRoutes';
 import type { RouteContract } from './routeContract';
+import { searchRoutes } from './searchRoutes';
 
 /** Every contract of the API. The OpenAPI document is generated from this list. */
 export const ALL_ROUTES: RouteContract[] = [
@@ -16,4 +17,5 @@ export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(mediaRoutes),
   ...Object.values(notificationRoutes),
   ...Object.values(profileRoutes),
+  ...Object.values(searchRoutes),
 ];

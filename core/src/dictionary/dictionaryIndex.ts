@@ -65,7 +65,7 @@ function listSpellings({ makers, models, terms }: Dictionary): Spelling[] {
 }
 
 /** Lists the folded texts under which a word is found: its own and its long-vowel variants. */
-export function listFoldedVariants(word: Pick<Spelling, 'foldedText' | 'strictText'>): string[] {
+function listFoldedVariants(word: Spelling): string[] {
   if (word.foldedText.length < MIN_VARIANT_LENGTH) return [word.foldedText];
   const variants = listLongVowelVariants(word.strictText)
     .filter(variant => variant !== word.strictText)

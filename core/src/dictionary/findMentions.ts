@@ -58,20 +58,33 @@ function endsInPrefixLetter(characters: Characters, end: number): boolean {
   );
 }
 
-/** Whether the range cuts a syllable or leaves one kana of its word over: シート in レシート. */
-function splitsKanaWord(characters: Characters, start: number, end: number): boolean {
-  const before = isBoundary(characters, start) ? undefined : characters[start - 1];
-  if (isKana(before) && before?.strictValue.length === 1 && isBoundary(characters, start - 1)) {
-    return true;
-  }
-  const after = isBoundary(characters, end) ? undefined : characters[end];
-  if (!after || !isKana(after)) return false;
-  const isSmallKana = !after.strictValue.startsWith(after.value);
-  return isSmallKana || (after.strictValue.length === 1 && isBoundary(characters, end + 1));
+function isSmallKana(character: FoldedCharacter | undefined): boolean {
+  return character !== undefined && !character.strictValue.startsWith(character.value);
+}
+
+/** Whether `character` is a kana that means nothing alone, unlike キー or バー. */
+function isKanaFragment(trie: TrieNode, character: FoldedCharacter | undefined): boolean {
+  const spellings = trie.children.get(character?.value ?? '')?.spellings ?? [];
+  return isKana(character) && !spellings.some(word => word.strictText === character?.strictValue);
+}
+
+/** Whether `mention` cuts a syllable or leaves one kana of its word over: シート in レシート. */
+function splitsKanaWord(trie: TrieNode, characters: Characters, { start, end }: Mention): boolean {
+  const previousSyllable = isSmallKana(characters[start - 1]) ? start - 2 : start - 1;
+  const leavesFirstSyllable =
+    !isBoundary(characters, start) &&
+    isBoundary(characters, previousSyllable) &&
+    isKanaFragment(trie, characters[previousSyllable]);
+  const leavesLastSyllable =
+    !isBoundary(characters, end) &&
+    (isSmallKana(characters[end]) ||
+      (isBoundary(characters, end + 1) && isKanaFragment(trie, characters[end])));
+  return leavesFirstSyllable || leavesLastSyllable;
 }
 
 /** Narrows the spellings whose folded text equals the range to those that are really meant. */
-function selectSpellings(characters: Characters, { start, end, spellings }: Mention): Spelling[] {
+function selectSpellings(trie: TrieNode, characters: Characters, mention: Mention): Spelling[] {
+  const { start, end, spellings } = mention;
   if (splitsAlphanumericWord(characters, start, end) || endsInPrefixLetter(characters, end)) {
     return [];
   }
@@ -89,7 +102,7 @@ function selectSpellings(characters: Characters, { start, end, spellings }: Ment
   if (isWholeWord && isUnbroken && !isInflection && word.length > 1) return closestSpellings;
 
   if (!isUnbroken && !isWholeWord) return [];
-  if (!isHiragana) return splitsKanaWord(characters, start, end) ? [] : strictSpellings;
+  if (!isHiragana) return splitsKanaWord(trie, characters, mention) ? [] : strictSpellings;
   if (strictText.length >= DISTINCTIVE_HIRAGANA_LENGTH) return strictSpellings;
   return strictSpellings.filter(spelling => spelling.isHiragana);
 }
@@ -99,7 +112,11 @@ function listMentionsAt(trie: TrieNode, characters: Characters, start: number): 
   let node = trie.children.get(characters[start]?.value ?? '');
   for (let end = start + 1; node; end += 1) {
     if (node.spellings.length > 0) {
-      const spellings = selectSpellings(characters, { start, end, spellings: node.spellings });
+      const spellings = selectSpellings(trie, characters, {
+        start,
+        end,
+        spellings: node.spellings,
+      });
       if (spellings.length > 0) mentions.push({ start, end, spellings });
     }
     if (!canContinueWord(characters, end)) break;
@@ -111,6 +128,26 @@ function listMentionsAt(trie: TrieNode, characters: Characters, start: number): 
 /** Coverage decides; of two equal coverages, the one with fewer words wins. */
 function scoreMention({ start, end }: Mention): number {
   return (end - start) * 10 - 1;
+}
+
+/** Finds the second model of "SR400/500" or "ゼファー750/1100", given the mention of the first. */
+function findSiblingModel(
+  trie: TrieNode,
+  characters: Characters,
+  mention: Mention,
+): Mention | undefined {
+  const start = mention.end;
+  if (characters[start]?.script !== 'digit' || characters[start].separator !== 'joiner') return;
+  let end = start + 1;
+  while (!isBoundary(characters, end)) end += 1;
+  let seriesEnd = start;
+  while (seriesEnd > mention.start && characters[seriesEnd - 1]?.script === 'digit') seriesEnd -= 1;
+
+  let node: TrieNode | undefined = trie;
+  const name = [...characters.slice(mention.start, seriesEnd), ...characters.slice(start, end)];
+  for (const character of name) node = node?.children.get(character.value);
+  const spellings = node?.spellings.filter(spelling => spelling.meaning.kind === 'model') ?? [];
+  return spellings.length > 0 ? { start, end, spellings } : undefined;
 }
 
 /**
@@ -139,7 +176,10 @@ export function findMentions(
 
   const mentions: Mention[] = [];
   for (let position = 0; position < characters.length;) {
-    const mention = choices.get(position);
+    const previous = mentions[mentions.length - 1];
+    const mention =
+      choices.get(position) ??
+      (previous?.end === position ? findSiblingModel(index.trie, characters, previous) : undefined);
     if (mention) mentions.push(mention);
     position = mention?.end ?? position + 1;
   }

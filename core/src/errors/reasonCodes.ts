@@ -2,6 +2,7 @@ import { accountReasons } from './reasons/accounts';
 import { commonReasons } from './reasons/common';
 import { listingReasons } from './reasons/listings';
 import { mediaReasons } from './reasons/media';
+import { searchReasons } from './reasons/search';
 
 /** The HTTP status and messages of every `code` that the API returns in an error body. */
 export const REASONS = {
@@ -9,6 +10,7 @@ export const REASONS = {
   ...commonReasons,
   ...listingReasons,
   ...mediaReasons,
+  ...searchReasons,
 };
 
 export type ReasonCode = keyof typeof REASONS;

@@ -6,6 +6,8 @@ import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
 import { lockOwnedMedia } from '../media/ownedMedia';
 import type { MediaRow } from '../media/tables';
+import { indexListings } from '../search/indexListings';
+import { enqueueSavedSearchAlerts } from '../search/savedSearches/savedSearchAlerts';
 import { type ListingRow, listings, photos } from './tables';
 
 export interface NewListing extends ListingInput {
@@ -53,6 +55,9 @@ export async function insertListings(
     })),
   );
   await insertPhotos(tx, newListings);
+  const listingIds = newListings.map(listing => listing.id);
+  await indexListings(tx, listingIds);
+  await enqueueSavedSearchAlerts(context, tx, listingIds);
 }
 
 /** Locks a listing against purchases and other edits until `tx` ends. */
@@ -95,6 +100,8 @@ export async function replaceListing(
     .where(eq(listings.id, listing.id));
   await tx.delete(photos).where(eq(photos.listingId, listing.id));
   await insertPhotos(tx, [{ id: listing.id, photoIds: input.photoIds }]);
+  await indexListings(tx, [listing.id]);
+  await enqueueSavedSearchAlerts(context, tx, [listing.id]);
 }
 
 /** `listing` must come from `lockListing` in the same transaction. The row stays for past orders. */

@@ -117,10 +117,10 @@ Super Cub 90|スーパーカブ90|カブ90,スーパーカブ,Super Cub,カブ|H
 Super Cub 110|スーパーカブ110|カブ110,スーパーカブ,Super Cub,カブ|JA07:2009-2011 JA10:2012-2017 JA44:2017-2021 JA59:2022-
 Super Cub C125|スーパーカブC125|C125,カブC125,スーパーカブ,Super Cub,カブ|JA48:2018-2021 JA58
 Little Cub|リトルカブ|カブ|C50 AA01
-Cross Cub 110|クロスカブ110|CC110,クロスカブ,Cross Cub|JA10:2013-2017 JA45:2018-2021 JA60:2022-
-Cross Cub 50|クロスカブ50|クロスカブ,Cross Cub|AA06
-CT125 Hunter Cub|CT125ハンターカブ|CT125,ハンターカブ125,ハンターカブ,Hunter Cub|JA55:2020-2022 JA65:2022-
-CT110||CT110ハンターカブ,ハンターカブ|JD01
+Cross Cub 110|クロスカブ110|CC110,クロスカブ,Cross Cub,カブ|JA10:2013-2017 JA45:2018-2021 JA60:2022-
+Cross Cub 50|クロスカブ50|クロスカブ,Cross Cub,カブ|AA06
+CT125 Hunter Cub|CT125ハンターカブ|CT125,ハンターカブ125,ハンターカブ,Hunter Cub,カブ|JA55:2020-2022 JA65:2022-
+CT110||CT110ハンターカブ,ハンターカブ,Hunter Cub,カブ|JD01
 Benly 50S|ベンリィ50S||CD50
 Motocompo|モトコンポ||AB12
 PCX||PCX125|JF28:2010-2013 JF56:2014-2017 JF81:2018-2020 JK05:2021-

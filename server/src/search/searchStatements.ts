@@ -1,0 +1,140 @@
+import { MAX_PAGE_SIZE } from '@gareichi/core/api/pagination';
+import type { SearchSort } from '@gareichi/core/api/searchRoutes';
+import type { ListingStatus } from '@gareichi/core/listings/listingOptions';
+import { eq, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../database/connection';
+import { definePreparedQuery } from '../database/preparedQuery';
+import { listingSummaryColumns } from '../listings/listingSummary';
+import { type ListingRow, listings } from '../listings/tables';
+import { buildMatchCondition, buildSellerCondition } from './matching/compileSearch';
+import { searchDocuments } from './tables';
+
+/** How many documents `scanWindow` tests. */
+export const WINDOW_SIZE = 2000;
+/** How many matches `sortSample` sorts. */
+export const SAMPLE_SIZE = 1000;
+
+export interface SearchRow {
+  listing: Pick<ListingRow, keyof typeof listingSummaryColumns>;
+  sortKey: number;
+  sequence: number;
+  /** How many matches `sortSample` sorted. Zero from the other statements. */
+  sampleCount: number;
+}
+
+export type PageParameters = {
+  viewerId: string | null;
+  statuses: ListingStatus[];
+  afterSortKey: number;
+  afterSequence: number;
+  rowLimit: number;
+};
+
+export type MatchParameters = PageParameters & {
+  tokenQuery: string;
+  priceMin: number;
+  priceMax: number;
+  yearFrom: number | null;
+  yearTo: number | null;
+};
+
+interface Statement<Parameters> {
+  execute(parameters: Parameters): Promise<SearchRow[]>;
+}
+
+/** Each returns, in sort order, the first `rowLimit` visible listings among those that it reads. */
+export interface SearchStatements {
+  /** Reads every document after the cursor. */
+  readFeed: Statement<PageParameters>;
+  /** Reads the matches among the next `WINDOW_SIZE` documents. */
+  scanWindow: Statement<MatchParameters>;
+  /** Reads an arbitrary `SAMPLE_SIZE` of the matches, through the token index. */
+  sortSample: Statement<MatchParameters>;
+  /** Reads every match, through the token index. */
+  sortMatches: Statement<MatchParameters>;
+}
+
+/** The subquery hides the value from the planner, so every search reuses one known plan. */
+function bindParameter(name: keyof MatchParameters, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
+function inlineNumber(value: number): SQL {
+  return sql`${value}`.inlineParams();
+}
+
+function prepareStatements(db: Database, sort: SearchSort): SearchStatements {
+  const sortColumn = sort === 'newest' ? searchDocuments.publishedAtMs : searchDocuments.price;
+  const [direction, comparison] = sort === 'price_asc' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
+  const keyColumns = sql`listing_id, ${sortColumn} as sort_key, sequence`;
+  const inSortOrder = sql`order by sort_key ${direction}, sequence ${direction}`;
+  const isAfterCursor = sql`(${sortColumn}, sequence) ${comparison}
+    (${bindParameter('afterSortKey', 'bigint')}, ${bindParameter('afterSequence', 'bigint')})`;
+  const search = {
+    tokenQuery: bindParameter('tokenQuery', 'tsquery'),
+    priceMin: bindParameter('priceMin', 'integer'),
+    priceMax: bindParameter('priceMax', 'integer'),
+    yearFrom: bindParameter('yearFrom', 'integer'),
+    yearTo: bindParameter('yearTo', 'integer'),
+  };
+  const isMatch = buildMatchCondition(searchDocuments, search);
+  // "is true" keeps the sort indexes out of the plan, which leaves the token index.
+  const selectMatches = sql`select ${keyColumns} from ${searchDocuments}
+    where ${isMatch} and (${isAfterCursor}) is true`;
+
+  function prepareStatement(name: string, selectCandidates: SQL, sampleCount = sql`0`) {
+    // "offset 0" keeps the visibility test above the sort, so it runs only until the page is full.
+    const page = sql`(
+      select * from (
+        select *, ${sampleCount} as sample_count from (${selectCandidates}) candidates
+        ${inSortOrder} offset 0
+      ) sorted
+      where (
+        select ${listings.status} = any(${sql.placeholder('statuses')})
+          and ${buildSellerCondition(sql.placeholder('viewerId'))}
+        from ${listings} where ${listings.id} = sorted.listing_id
+      )
+      ${inSortOrder} limit ${inlineNumber(MAX_PAGE_SIZE + 1)}
+    ) page`;
+    return db
+      .select({
+        listing: listingSummaryColumns,
+        sortKey: sql`page.sort_key`.mapWith(Number),
+        sequence: sql`page.sequence`.mapWith(Number),
+        sampleCount: sql`page.sample_count`.mapWith(Number),
+      })
+      .from(page)
+      .innerJoin(listings, eq(listings.id, sql`page.listing_id`))
+      .orderBy(sql`page.sort_key ${direction}, page.sequence ${direction}`)
+      .limit(sql.placeholder('rowLimit'))
+      .prepare(`search_${name}_${sort}`);
+  }
+
+  return {
+    readFeed: prepareStatement(
+      'feed',
+      sql`select ${keyColumns} from ${searchDocuments} where ${isAfterCursor}`,
+    ),
+    scanWindow: prepareStatement(
+      'window',
+      sql`select listing_id, sort_key, sequence from (
+        select *, ${sortColumn} as sort_key from ${searchDocuments} where ${isAfterCursor}
+        ${inSortOrder} limit ${inlineNumber(WINDOW_SIZE)}
+      ) ${searchDocuments} where ${isMatch}`,
+    ),
+    sortSample: prepareStatement(
+      'sample',
+      sql`${selectMatches} limit ${inlineNumber(SAMPLE_SIZE)}`,
+      sql`count(*) over ()`,
+    ),
+    sortMatches: prepareStatement('matches', selectMatches),
+  };
+}
+
+export const getSearchStatements = definePreparedQuery<Record<SearchSort, SearchStatements>>(
+  db => ({
+    newest: prepareStatements(db, 'newest'),
+    price_asc: prepareStatements(db, 'price_asc'),
+    price_desc: prepareStatements(db, 'price_desc'),
+  }),
+);
