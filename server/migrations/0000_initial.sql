@@ -301,6 +301,61 @@ CREATE TABLE "payouts" (
 	CONSTRAINT "payouts_failure_check" CHECK (("payouts"."status" = 'failed') = ("payouts"."failure_reason" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "dictionary_versions" (
+	"version" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "dictionary_versions_version_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"cache_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"token_format" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_search_matches" (
+	"listing_id" uuid NOT NULL,
+	"saved_search_id" uuid NOT NULL,
+	CONSTRAINT "saved_search_matches_listing_id_saved_search_id_pk" PRIMARY KEY("listing_id","saved_search_id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "saved_searches_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"query" jsonb NOT NULL,
+	"notify" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"dictionary_version" integer NOT NULL,
+	"token_query" "tsquery" NOT NULL,
+	"anchor_tokens" text[] NOT NULL,
+	"price_min" integer NOT NULL,
+	"price_max" integer NOT NULL,
+	"year_from" smallint,
+	"year_to" smallint
+);
+--> statement-breakpoint
+CREATE TABLE "search_documents" (
+	"listing_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint NOT NULL,
+	"published_at_ms" bigint NOT NULL,
+	"price" integer NOT NULL,
+	"year_from" smallint,
+	"year_to" smallint,
+	"checksum" text NOT NULL,
+	"tokens" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "terms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "terms_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"canonical" text NOT NULL,
+	"synonyms" text[] NOT NULL,
+	"category_id" text,
+	"japanese_name" text,
+	"bike_maker" text,
+	"model_codes" jsonb NOT NULL,
+	"shipped_key" text,
+	"is_edited" boolean DEFAULT false NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "terms_shippedKey_unique" UNIQUE("shipped_key")
+);
+--> statement-breakpoint
 CREATE TABLE "staff_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -343,6 +398,8 @@ ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" F
 ALTER TABLE "payout_batch_files" ADD CONSTRAINT "payout_batch_files_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_index" ON "addresses" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -376,4 +433,10 @@ CREATE UNIQUE INDEX "balance_entries_payout_kind_unique" ON "balance_entries" US
 CREATE INDEX "payouts_user_index" ON "payouts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "payouts_batch_index" ON "payouts" USING btree ("batch_id","sequence");--> statement-breakpoint
 CREATE INDEX "payouts_requested_index" ON "payouts" USING btree ("sequence") WHERE "payouts"."status" = 'requested';--> statement-breakpoint
+CREATE INDEX "saved_searches_user_index" ON "saved_searches" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "saved_searches_version_index" ON "saved_searches" USING btree ("dictionary_version");--> statement-breakpoint
+CREATE INDEX "saved_searches_anchor_index" ON "saved_searches" USING gin ("anchor_tokens") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "search_documents_newest_index" ON "search_documents" USING btree ("published_at_ms","sequence");--> statement-breakpoint
+CREATE INDEX "search_documents_price_index" ON "search_documents" USING btree ("price","sequence");--> statement-breakpoint
+CREATE INDEX "search_documents_tokens_index" ON "search_documents" USING gin ("tokens") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "staff_actions_sequence_index" ON "staff_actions" USING btree ("sequence");
