@@ -24,6 +24,8 @@ export interface DevServerOptions {
   publicUrl?: string;
   /** The output of `buildBrowserApp`, to serve under `/app/`. */
   browserAppDirectory?: string;
+  /** The output of `buildConsole`, to serve under `/console/`. */
+  consoleDirectory?: string;
   /** Returns the services that replace the stand-ins in `services`. */
   overrideServices?: (services: ServerServices) => Partial<ServerServices>;
 }
@@ -56,6 +58,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     config: {
       publicUrl: url,
       tokenSecret,
+      consoleDirectory: options.consoleDirectory,
       termsUrl: `${url}/dev/terms`,
       privacyUrl: `${url}/dev/privacy`,
     },

@@ -14,6 +14,8 @@ export interface ServerConfig {
   publicUrl: string;
   /** Signs tokens. At least 32 characters. */
   tokenSecret: string;
+  /** The built console, served at `/console/`. Without it, the server is the API alone. */
+  consoleDirectory?: string;
   termsUrl: string;
   privacyUrl: string;
 }

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { consoleFeature } from './console/feature';
 import type { Feature } from './feature';
 import { listingsFeature } from './listings/feature';
 import { mediaFeature } from './media/feature';
@@ -8,6 +9,7 @@ import { searchFeature } from './search/feature';
 // prettier-ignore
 export const FEATURES: Feature[] = [
   accountsFeature,
+  consoleFeature,
   listingsFeature,
   mediaFeature,
   notificationsFeature,

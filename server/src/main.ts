@@ -3,6 +3,7 @@ import { createServer } from './createServer';
 import { createLogger } from './logger';
 import { createDirectoryMediaStore } from './media/mediaStore';
 import { createHttpSmsGateway, createSmtpMailer } from './notifications/senders';
+import { CONSOLE_DIRECTORY } from './paths';
 import { readSettings, settingsSchema } from './settings';
 import { exitOnSettingsError } from './settingsError';
 
@@ -13,6 +14,7 @@ async function startServer(): Promise<void> {
     config: {
       publicUrl: settings.PUBLIC_URL,
       tokenSecret: settings.TOKEN_SECRET,
+      consoleDirectory: CONSOLE_DIRECTORY,
       termsUrl: settings.TERMS_URL,
       privacyUrl: settings.PRIVACY_URL,
     },

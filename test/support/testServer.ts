@@ -11,7 +11,10 @@ import {
 } from '../../dev/server/startDevServer';
 import { createTestDatabase } from './testDatabase';
 
-export type TestServerOptions = Pick<DevServerOptions, 'browserAppDirectory' | 'overrideServices'>;
+export type TestServerOptions = Pick<
+  DevServerOptions,
+  'browserAppDirectory' | 'consoleDirectory' | 'overrideServices'
+>;
 
 export interface TestServer extends DevServer {
   /** Moves the business clock (`null` is real time) and runs the work that fell due. */

@@ -8,6 +8,7 @@ import {
 import { startTestServer, type TestServer } from '../../support/testServer';
 import { getActiveScreen, loadApp, type OpenAppOptions } from './appPage';
 import { BROWSER_APP_DIRECTORY } from './browserAppDirectory';
+import { CONSOLE_DIRECTORY, loadConsole } from './consolePage';
 
 /** Chromium logs every refusal and dropped request. Only a 500 is a defect. */
 const EXPECTED_REQUEST_FAILURE = /^Failed to load resource: (?!.*status of 500)/;
@@ -26,6 +27,8 @@ interface TestFixtures {
   openApp: OpenApp;
   /** Opens the app on another device, with its own storage. */
   openSecondApp: OpenApp;
+  /** Opens the console in a new desktop browser, with its own storage. */
+  openConsole: OpenApp;
   /** The screen in view on `page`. */
   activeScreen: Locator;
   resetClock: void;
@@ -35,7 +38,10 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, use) => {
-      const server = await startTestServer({ browserAppDirectory: BROWSER_APP_DIRECTORY });
+      const server = await startTestServer({
+        browserAppDirectory: BROWSER_APP_DIRECTORY,
+        consoleDirectory: CONSOLE_DIRECTORY,
+      });
       await use(server);
       await server.close();
     },
@@ -81,6 +87,19 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       await loadApp(page, server.url, path, options);
       return page;
     });
+  },
+
+  async openConsole({ browser, consoleMonitor, server }, use) {
+    const contexts: BrowserContext[] = [];
+    await use(async (path, options) => {
+      const context = await browser.newContext({ viewport: { width: 1280, height: 800 } });
+      contexts.push(context);
+      consoleMonitor.watchContext(context);
+      const page = await context.newPage();
+      await loadConsole(page, server.url, path, options);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
   },
 
   async openSecondApp({ browser, consoleMonitor, server }, use) {

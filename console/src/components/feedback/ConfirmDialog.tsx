@@ -1,0 +1,51 @@
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Form } from '../form/Form';
+
+export interface ConfirmDialogProps {
+  title: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  isPending?: boolean;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A modal form. It is open for as long as it is mounted. */
+export function ConfirmDialog({
+  title,
+  confirmLabel,
+  isDestructive = false,
+  isPending = false,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmDialogProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Modal
+      opened
+      title={title}
+      onClose={onClose}
+      closeOnClickOutside={false}
+      withCloseButton={false}
+    >
+      <Form onSubmit={onConfirm}>
+        <Stack>
+          {children}
+          <Group justify="flex-end" gap="xs">
+            <Button variant="default" onClick={onClose}>
+              {t('actions.cancel')}
+            </Button>
+            <Button type="submit" color={isDestructive ? 'red' : 'blue'} loading={isPending}>
+              {confirmLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </Form>
+    </Modal>
+  );
+}

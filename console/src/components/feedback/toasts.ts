@@ -1,0 +1,22 @@
+import { getErrorMessage } from '@gareichi/core/client/errorMessage';
+import { notifications } from '@mantine/notifications';
+import { getLanguage, i18n } from '../../i18n/i18n';
+
+const ERROR_TOAST_DURATION_MS = 10_000;
+
+export function describeError(error: unknown): string {
+  return getErrorMessage(error, getLanguage(), navigator.onLine);
+}
+
+export function showSuccessToast(message: string): void {
+  notifications.show({ color: 'green', message, withCloseButton: false });
+}
+
+export function showErrorToast(error: unknown): void {
+  notifications.show({
+    color: 'red',
+    message: describeError(error),
+    autoClose: ERROR_TOAST_DURATION_MS,
+    closeButtonProps: { 'aria-label': i18n.t('actions.close') },
+  });
+}

@@ -1,0 +1,5 @@
+import { useNetwork } from '@mantine/hooks';
+
+export function useIsOnline(): boolean {
+  return useNetwork().online;
+}
