@@ -19,12 +19,12 @@ export const commonTranslations = defineTranslations({
       search: 'さがす',
       sell: '出品',
       notifications: 'お知らせ',
-      notificationsWithUnread: 'お知らせ、未読{{unreadCount}}件',
+      notificationsWithUnread: 'お知らせ {{unreadCount}} 件未読',
       myPage: 'マイページ',
     },
     form: { optional: '任意', select: '選択してください' },
     discard: { title: '入力内容を破棄しますか？', confirm: '破棄する', cancel: '入力を続ける' },
-    listing: { sold: 'SOLD' },
+    listing: { sold: 'SOLD', likes_one: '{{count}} いいね', likes_other: '{{count}} いいね' },
     offline: {
       banner: 'オフライン',
       title: '接続できません',
@@ -71,7 +71,7 @@ export const commonTranslations = defineTranslations({
     },
     form: { optional: 'Optional', select: 'Select' },
     discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
-    listing: { sold: 'SOLD' },
+    listing: { sold: 'SOLD', likes_one: '{{count}} like', likes_other: '{{count}} likes' },
     offline: {
       banner: 'Offline',
       title: 'No connection',
@@ -85,7 +85,7 @@ export const commonTranslations = defineTranslations({
     },
     session: {
       expired: 'Your sign-in has expired. Please sign in again.',
-      requiredTitle: 'You need an account for this',
+      requiredTitle: 'Account needed',
       requiredHint: 'Joining is free, and lets you buy and sell parts.',
       signIn: 'Sign in or sign up',
     },

@@ -38,6 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     { pollIntervalMs: UNREAD_POLL_INTERVAL_MS },
   );
   const unreadCount = unreadQuery.data?.unreadCount ?? 0;
+  const unreadText = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(unreadCount);
 
   function getTabState(name: keyof TabParamList): TabState {
     const index = state.routeNames.indexOf(name);
@@ -71,9 +72,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         icon={Bell}
         label={t('tabs.notifications')}
         accessibilityLabel={
-          unreadCount > 0 ? t('tabs.notificationsWithUnread', { unreadCount }) : undefined
+          unreadCount > 0
+            ? t('tabs.notificationsWithUnread', { unreadCount: unreadText })
+            : undefined
         }
-        badgeCount={unreadCount}
+        badgeText={unreadCount > 0 ? unreadText : undefined}
         {...getTabState('Notifications')}
       />
       <TabButton icon={UserRound} label={t('tabs.myPage')} {...getTabState('MyPage')} />
@@ -85,14 +88,14 @@ interface TabButtonProps extends TabState {
   icon: LucideIcon;
   label: string;
   accessibilityLabel?: string;
-  badgeCount?: number;
+  badgeText?: string;
 }
 
 function TabButton({
   icon,
   label,
   accessibilityLabel = label,
-  badgeCount = 0,
+  badgeText,
   isSelected,
   onPress,
 }: TabButtonProps): ReactElement {
@@ -106,23 +109,7 @@ function TabButton({
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon icon={icon} size="large" color={color} />
-        {badgeCount > 0 && (
-          <View style={styles.badgeAnchor}>
-            <AppText
-              variant="micro"
-              bold
-              color="onMedia"
-              align="center"
-              maxFontSizeMultiplier={1}
-              style={styles.badge}
-            >
-              {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-            </AppText>
-          </View>
-        )}
-      </View>
+      <Icon icon={icon} size="large" color={color} />
       <AppText
         variant="micro"
         bold={isSelected}
@@ -133,6 +120,20 @@ function TabButton({
       >
         {label}
       </AppText>
+      {badgeText !== undefined && (
+        <View style={styles.badgeAnchor}>
+          <AppText
+            variant="micro"
+            bold
+            color="onMedia"
+            align="center"
+            maxFontSizeMultiplier={1}
+            style={styles.badge}
+          >
+            {badgeText}
+          </AppText>
+        </View>
+      )}
     </SpringPressable>
   );
 }
@@ -147,7 +148,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     gap: spacing.xs,
   },
   label: { letterSpacing: -0.2 },
-  badgeAnchor: { position: 'absolute', top: -5, left: 13, width: 40, alignItems: 'flex-start' },
+  badgeAnchor: { position: 'absolute', top: 3, left: '52%' },
   badge: {
     minWidth: 16,
     overflow: 'hidden',

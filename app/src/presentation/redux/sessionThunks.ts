@@ -1,20 +1,9 @@
 import { authRoutes, type AuthResult } from '@gareichi/core/api/authRoutes';
 import type { ApiClient } from '@gareichi/core/client/apiClient';
-import type { QueryClient } from '@tanstack/react-query';
+import { eraseCachedResponses } from '../../domain/session/eraseCachedResponses';
 import type { StoredSession } from '../../domain/session/sessionStore';
 import { sessionExpired, signedIn, signedOut } from './sessionSlice';
 import type { AppThunk } from './store';
-
-/** Public responses are erased too, because they hold the viewer's likes and drafts. */
-function eraseCachedResponses(queryClient: QueryClient): void {
-  queryClient.getMutationCache().clear();
-  for (const query of queryClient.getQueryCache().getAll()) {
-    query.reset();
-    // A restored query resets to the data that it was restored with.
-    query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
-  }
-  void queryClient.invalidateQueries({ predicate: query => query.meta?.isPublic === true });
-}
 
 /** Leaving a session must work offline, so a failure to revoke its token is ignored. */
 function revokeSession(api: ApiClient, session: StoredSession | null): void {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { joinLabels } from './joinLabels';
 import { SpringPressable } from './SpringPressable';
 
 interface MenuRowProps {
@@ -29,8 +30,7 @@ export function MenuRow({
   const isDanger = variant === 'danger';
   return (
     <SpringPressable
-      label={value === undefined ? label : `${label} ${value}`}
-      accessibilityHint={description}
+      label={joinLabels(label, description, value)}
       onPress={() => onPress()}
       style={styles.row}
     >

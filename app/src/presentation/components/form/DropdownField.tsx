@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { joinLabels } from '../common/joinLabels';
 import { FieldFrame } from './FieldFrame';
 import { useFieldStyles } from './fieldStyles';
 import type { ChoiceFieldProps } from './option';
@@ -33,6 +34,7 @@ export function DropdownField<Value extends string>({
   const items = useMemo(() => [...options], [options]);
   const { label, error } = fieldProps;
   const selectedOption = options.find(option => option.value === value);
+  const placeholderText = placeholder ?? t('form.select');
 
   function selectValue(selectedValue: Value): void {
     setIsOpen(false);
@@ -49,10 +51,10 @@ export function DropdownField<Value extends string>({
         open={isOpen}
         setOpen={setIsOpen}
         onOpen={() => Keyboard.dismiss()}
-        placeholder={placeholder ?? t('form.select')}
+        placeholder={placeholderText}
         props={{
           role: 'button',
-          'aria-label': selectedOption ? `${label} ${selectedOption.label}` : label,
+          'aria-label': joinLabels(label, selectedOption?.label ?? placeholderText),
           activeOpacity: 0.7,
         }}
         disableBorderRadius={false}

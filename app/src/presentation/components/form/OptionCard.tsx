@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { joinLabels } from '../common/joinLabels';
 import { SpringPressable } from '../common/SpringPressable';
 import { useFieldStyles } from './fieldStyles';
 
@@ -36,7 +37,7 @@ export function OptionCard({
   return (
     <SpringPressable
       role="radio"
-      label={[label, value, description].filter(Boolean).join(' ')}
+      label={joinLabels(label, description, value)}
       aria-checked={isSelected}
       disabled={disabled}
       onPress={() => onPress()}

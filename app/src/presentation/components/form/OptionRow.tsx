@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { joinLabels } from '../common/joinLabels';
 
 interface OptionRowProps {
   label: string;
@@ -23,9 +24,8 @@ export function OptionRow({
   return (
     <Pressable
       role="radio"
-      aria-label={label}
+      aria-label={joinLabels(label, description)}
       aria-checked={isSelected}
-      accessibilityHint={description}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, (pressed || isSelected) && styles.highlighted]}
     >

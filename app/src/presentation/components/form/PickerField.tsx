@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { joinLabels } from '../common/joinLabels';
 import { SpringPressable } from '../common/SpringPressable';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFieldStyles } from './fieldStyles';
@@ -24,15 +25,16 @@ export function PickerField({
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
+  const shownText = value || (placeholder ?? t('form.select'));
   return (
     <FieldFrame {...fieldProps}>
       <SpringPressable
-        label={value ? `${fieldProps.label} ${value}` : fieldProps.label}
+        label={joinLabels(fieldProps.label, shownText)}
         onPress={() => onPress()}
         style={[fieldStyles.box, fieldProps.error !== undefined && fieldStyles.invalid]}
       >
         <AppText color={value ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
-          {value || (placeholder ?? t('form.select'))}
+          {shownText}
         </AppText>
         <Icon icon={ChevronDown} color="muted" />
       </SpringPressable>

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { createStyles } from '../../theme/createStyles';
 import { DISABLED_OPACITY } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
+import { joinLabels } from '../common/joinLabels';
 
 const THUMB_DIAMETER = 24;
 const THUMB_TRAVEL = 20;
@@ -33,9 +34,8 @@ export function SwitchRow({
   return (
     <Pressable
       role="switch"
-      aria-label={label}
+      aria-label={joinLabels(label, description)}
       aria-checked={value}
-      accessibilityHint={description}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, disabled && styles.disabled]}

@@ -1,6 +1,6 @@
 import type { ListingSummary } from '@gareichi/core/api/listingRoutes';
 import { LISTING_STATUS_LABELS } from '@gareichi/core/listings/listingOptions';
-import { formatInteger, formatYen } from '@gareichi/core/money/formatYen';
+import { formatYen } from '@gareichi/core/money/formatYen';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { joinLabels } from '../common/joinLabels';
 import { Photo } from '../common/Photo';
 import { SpringPressable } from '../common/SpringPressable';
 import { Row } from '../layout/Stack';
@@ -30,10 +31,11 @@ export function ListingCard({ listing, onPress }: ListingCardProps): ReactElemen
   const statusLabel =
     status === 'sold' ? t('listing.sold') : LISTING_STATUS_LABELS[status][language];
   const isOnSale = status === 'on_sale';
+  const likesLabel = likeCount > 0 ? t('listing.likes', { count: likeCount }) : undefined;
 
   return (
     <SpringPressable
-      label={[name, formatYen(price), ...(isOnSale ? [] : [statusLabel])].join(' ')}
+      label={joinLabels(formatYen(price), name, isOnSale ? undefined : statusLabel, likesLabel)}
       onPress={onPress ?? (() => navigation.push('ListingDetail', { listingId: id }))}
       style={styles.card}
     >
@@ -43,6 +45,10 @@ export function ListingCard({ listing, onPress }: ListingCardProps): ReactElemen
         label={null}
         style={styles.photo}
       />
+      <PricePill price={price} />
+      <AppText variant="chip" numberOfLines={2}>
+        {name}
+      </AppText>
       {!isOnSale && (
         <View style={[styles.badge, status === 'sold' && styles.soldBadge]}>
           <AppText variant="caption" bold color="onMedia">
@@ -50,25 +56,19 @@ export function ListingCard({ listing, onPress }: ListingCardProps): ReactElemen
           </AppText>
         </View>
       )}
-      <Row justify="space-between" wrap>
-        <PricePill price={price} />
-        {likeCount > 0 && (
-          <Row gap="xs">
-            <Icon icon={Heart} size="small" color="muted" />
-            <AppText variant="caption" color="muted">
-              {formatInteger(likeCount)}
-            </AppText>
-          </Row>
-        )}
-      </Row>
-      <AppText variant="chip" numberOfLines={2}>
-        {name}
-      </AppText>
+      {likeCount > 0 && (
+        <Row gap="xs" style={styles.likes}>
+          <Icon icon={Heart} size="small" color="onMedia" />
+          <AppText variant="caption" bold color="onMedia">
+            {likeCount}
+          </AppText>
+        </Row>
+      )}
     </SpringPressable>
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
   card: { gap: 6 },
   photo: { aspectRatio: 1, marginBottom: 2, borderRadius: radii.photo },
   badge: {
@@ -82,4 +82,13 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.scrim,
   },
   soldBadge: { backgroundColor: colors.badge },
+  likes: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
 }));

@@ -14,18 +14,21 @@ interface PricePillProps {
 export function PricePill({ price, size = 'small' }: PricePillProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.pill, styles[size]]}>
-      <Gradient variant="price" />
-      <AppText variant={size === 'small' ? 'chip' : 'section'} bold color="onMedia">
-        {formatYen(price)}
-      </AppText>
+    <View style={styles.container}>
+      <View style={[styles.pill, styles[size]]}>
+        <Gradient variant="price" />
+        <AppText variant={size === 'small' ? 'chip' : 'section'} bold color="onMedia">
+          {formatYen(price)}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing, radii }) => ({
+  // Keeps the pill as wide as the price inside a column.
+  container: { alignItems: 'flex-start' },
   pill: {
-    alignSelf: 'flex-start',
     overflow: 'hidden',
     borderRadius: radii.round,
     backgroundColor: GRADIENTS.price.stops[1],
