@@ -51,10 +51,11 @@ export async function signUpMember(
     nickname,
     language,
   } = account;
-  const { user, ...tokens } = await createClient(server, undefined, language).call(
+  const { user, accessToken, refreshToken } = await createClient(server, undefined, language).call(
     authRoutes.signUp,
     { body: { email, password } },
   );
+  const tokens = { accessToken, refreshToken };
   const member = {
     ...createClient(server, tokens, language),
     id: user.id,

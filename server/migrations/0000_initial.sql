@@ -17,10 +17,18 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"target_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
+	"generation_used_at" timestamp (3) with time zone,
 	"authenticated_at" timestamp (3) with time zone NOT NULL,
 	"refreshed_at" timestamp (3) with time zone NOT NULL
 );
@@ -30,11 +38,13 @@ CREATE TABLE "users" (
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "users_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"email" text,
 	"email_verified_at" timestamp (3) with time zone,
+	"released_email" text,
 	"password_hash" text,
 	"phone" text,
 	"nickname" text NOT NULL,
 	"avatar_media_id" uuid,
 	"language" text NOT NULL,
+	"receives_activity_mail" boolean DEFAULT true NOT NULL,
 	"trader_status" text DEFAULT 'none' NOT NULL,
 	"type" text GENERATED ALWAYS AS (case when trader_status = 'approved' then 'trader' else 'private' end) STORED NOT NULL,
 	"is_staff" boolean DEFAULT false NOT NULL,
@@ -404,6 +414,7 @@ ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" 
 CREATE INDEX "addresses_user_index" ON "addresses" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_sequence_index" ON "users" USING btree ("sequence");--> statement-breakpoint
+CREATE INDEX "users_released_email_index" ON "users" USING btree ("released_email");--> statement-breakpoint
 CREATE INDEX "users_avatar_media_index" ON "users" USING btree ("avatar_media_id");--> statement-breakpoint
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "listings_seller_index" ON "listings" USING btree ("seller_id","sequence");--> statement-breakpoint

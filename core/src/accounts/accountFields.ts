@@ -33,3 +33,5 @@ export const newPasswordSchema = z.string().refine(
     en: `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`,
   }),
 );
+
+export const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);

@@ -38,6 +38,8 @@ export const mobilePhoneSchema = z.string().transform((text, context): string =>
   if (!phoneNumber || !MOBILE_NUMBER_PATTERN.test(phoneNumber.nationalNumber)) {
     context.addIssue({
       code: 'custom',
+      // A union reports the issues of its one option that did not abort.
+      continue: true,
       ...withMessage({
         ja: '日本の携帯電話番号を11桁で入力してください',
         en: 'Enter a Japanese mobile number of 11 digits',

@@ -1,5 +1,6 @@
 import { addressRoutes } from './addressRoutes';
 import { authRoutes } from './authRoutes';
+import { blockRoutes } from './blockRoutes';
 import { configRoutes } from './configRoutes';
 import { listingRoutes } from './listingRoutes';
 import { mediaRoutes } from './mediaRoutes';
@@ -12,6 +13,7 @@ import { searchRoutes } from './searchRoutes';
 export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(addressRoutes),
   ...Object.values(authRoutes),
+  ...Object.values(blockRoutes),
   ...Object.values(configRoutes),
   ...Object.values(listingRoutes),
   ...Object.values(mediaRoutes),

@@ -1,8 +1,14 @@
 import { z } from 'zod';
-import { nicknameSchema } from '../accounts/accountFields';
+import {
+  currentPasswordSchema,
+  emailSchema,
+  newPasswordSchema,
+  nicknameSchema,
+} from '../accounts/accountFields';
+import { oneTimeCodeSchema } from '../accounts/oneTimeCode';
 import { LANGUAGES } from '../i18n/language';
 import { idSchema } from '../validation/fieldSchemas';
-import { defineRoute } from './routeContract';
+import { defineRoute, emptyResponseSchema } from './routeContract';
 import { currentUserSchema } from './userSchemas';
 
 export const profileRoutes = {
@@ -16,15 +22,32 @@ export const profileRoutes = {
   updateMe: defineRoute({
     method: 'PATCH',
     path: '/me',
-    summary: 'Change the nickname, the avatar or the language of mail',
+    summary: 'Change the nickname, the avatar or the mail settings',
     access: 'member',
     body: z
       .object({
         nickname: nicknameSchema,
         avatarMediaId: idSchema.nullable(),
         language: z.enum(LANGUAGES),
+        receivesActivityMail: z.boolean(),
       })
       .partial(),
     response: currentUserSchema,
+  }),
+  confirmEmail: defineRoute({
+    method: 'PUT',
+    path: '/me/email',
+    summary: 'Confirm your email with its code. Changing to another needs a recent sign-in',
+    access: 'member',
+    body: z.object({ email: emailSchema, code: oneTimeCodeSchema }),
+    response: currentUserSchema,
+  }),
+  changePassword: defineRoute({
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Change your password, and sign every other device out',
+    access: 'member',
+    body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema }),
+    response: emptyResponseSchema,
   }),
 };

@@ -19,6 +19,9 @@ export const currentUserSchema = publicUserSchema.extend({
   email: z.string().nullable(),
   isEmailVerified: z.boolean(),
   phone: z.string().nullable(),
+  hasPassword: z.boolean(),
+  /** Mail about payouts and account security is sent regardless. */
+  receivesActivityMail: z.boolean(),
   language: z.enum(LANGUAGES),
   traderStatus: z.enum(TRADER_STATUSES),
   isStaff: z.boolean(),

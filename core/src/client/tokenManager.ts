@@ -37,9 +37,12 @@ export class TokenManager {
     }
     const remainingMs =
       decodeClaims(tokens.accessToken).exp * SECOND_MS - (Date.now() + this.clockOffsetMs);
-    return remainingMs > EARLY_REFRESH_MS
-      ? tokens.accessToken
-      : this.renewAccessToken(tokens.accessToken);
+    if (remainingMs > EARLY_REFRESH_MS) {
+      return tokens.accessToken;
+    }
+    const renewal = this.renewAccessToken(tokens.accessToken);
+    // A failed early refresh does not fail the request while the current token is still valid.
+    return remainingMs > 0 ? renewal.catch(() => tokens.accessToken) : renewal;
   }
 
   /** Resolves to the successor of `staleAccessToken`, or `undefined` when its session has ended. */

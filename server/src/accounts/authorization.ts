@@ -2,6 +2,7 @@ import type { AccessRule } from '@gareichi/core/api/routeContract';
 import { RequestError } from '@gareichi/core/errors/requestError';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { markGenerationUsed } from './sessions';
 import { sessions, type UserRow, users } from './tables';
 import { verifyToken } from './tokens';
 
@@ -28,12 +29,16 @@ async function authenticateCaller(
       ...getTableColumns(users),
       sessionId: sessions.id,
       authenticatedAt: sessions.authenticatedAt,
+      generationUsedAt: sessions.generationUsedAt,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, claims.sid));
   if (!caller) {
     throw new RequestError('unauthenticated');
+  }
+  if (caller.generationUsedAt === null) {
+    await markGenerationUsed(db, claims);
   }
   return caller;
 }

@@ -1,6 +1,10 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, type SQL } from 'drizzle-orm';
 import type { QueryRunner } from '../database/connection';
 import { blocks } from './tables';
+
+export function matchBlock(blockerId: string, blockedId: string): SQL | undefined {
+  return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+}
 
 /** Whether either member has blocked the other. */
 export async function isBlockedBetween(
@@ -10,10 +14,7 @@ export async function isBlockedBetween(
 ): Promise<boolean> {
   const blockCount = await db.$count(
     blocks,
-    or(
-      and(eq(blocks.blockerId, firstUserId), eq(blocks.blockedId, secondUserId)),
-      and(eq(blocks.blockerId, secondUserId), eq(blocks.blockedId, firstUserId)),
-    ),
+    or(matchBlock(firstUserId, secondUserId), matchBlock(secondUserId, firstUserId)),
   );
   return blockCount > 0;
 }

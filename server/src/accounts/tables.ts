@@ -27,12 +27,15 @@ export const users = pgTable(
     sequence: defineSequenceColumn(),
     email: text().unique(),
     emailVerifiedAt: defineTimestampColumn(),
+    /** An unconfirmed address that its real owner has claimed. It serves for sign-in only. */
+    releasedEmail: text(),
     passwordHash: text(),
     /** In E.164 format. Stored only once verified. */
     phone: text().unique(),
     nickname: text().notNull(),
     avatarMediaId: uuid().references((): AnyPgColumn => media.id),
     language: text({ enum: LANGUAGES }).notNull(),
+    receivesActivityMail: boolean().notNull().default(true),
     traderStatus: text({ enum: TRADER_STATUSES }).notNull().default('none'),
     type: text({ enum: USER_TYPES })
       .notNull()
@@ -50,6 +53,7 @@ export const users = pgTable(
   },
   table => [
     index().on(table.sequence),
+    index('users_released_email_index').on(table.releasedEmail),
     index('users_avatar_media_index').on(table.avatarMediaId),
     defineEnumCheck('users_trader_status_check', table.traderStatus, TRADER_STATUSES),
   ],
@@ -66,12 +70,22 @@ export const sessions = pgTable(
       .references(() => users.id),
     /** Increments with each rotation of the refresh token. */
     generation: integer().notNull().default(0),
+    /** When a token of this generation was first used, or `null` if its reply may have been lost. */
+    generationUsedAt: defineTimestampColumn(),
     authenticatedAt: defineTimestampColumn().notNull(),
     refreshedAt: defineTimestampColumn().notNull(),
   },
   table => [index('sessions_user_index').on(table.userId)],
 );
 export type SessionRow = typeof sessions.$inferSelect;
+
+/** The one valid code for each purpose and destination. It expires in real time. */
+export const oneTimeCodes = pgTable('one_time_codes', {
+  targetHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: defineTimestampColumn().notNull(),
+});
 
 export const blocks = pgTable(
   'blocks',

@@ -3,10 +3,11 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import type { ServerConfig } from '../context';
 import type { SessionRow } from './tables';
 
-const TOKEN_LIFETIMES = { access: '15 minutes', refresh: '90 days' };
+export const REFRESH_TOKEN_LIFETIME_DAYS = 90;
+const TOKEN_LIFETIMES = { access: '15 minutes', refresh: `${REFRESH_TOKEN_LIFETIME_DAYS} days` };
 type TokenKind = keyof typeof TOKEN_LIFETIMES;
 
-interface TokenClaims {
+export interface TokenClaims {
   /** The session's id. */
   sid: string;
   generation: number;

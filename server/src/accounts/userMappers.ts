@@ -27,5 +27,10 @@ export function toCurrentUser(
   config: ServerConfig,
   user: UserRow,
 ): z.input<typeof currentUserSchema> {
-  return { ...user, ...toPublicUser(config, user), isEmailVerified: user.emailVerifiedAt !== null };
+  return {
+    ...user,
+    ...toPublicUser(config, user),
+    isEmailVerified: user.emailVerifiedAt !== null,
+    hasPassword: user.passwordHash !== null,
+  };
 }

@@ -44,7 +44,7 @@ export class JobQueue {
   async createQueues(): Promise<void> {
     await this.boss.start();
     for (const job of this.jobs) {
-      // Payloads can hold addresses and one-time codes, so finished jobs are kept for one hour only.
+      // Payloads can hold email addresses and phone numbers, so finished jobs are kept for one hour only.
       await this.boss.createQueue(job.name, { ...JOB_QUEUE_OPTIONS, deleteAfterSeconds: 3600 });
     }
     for (const task of this.scheduledTasks) {

@@ -10,6 +10,9 @@ import { notifications } from './tables';
 
 export const SENDER_PREFIX: LocalizedText = { ja: '【ガレイチ】', en: '[Gareichi] ' };
 
+/** The kinds whose mail a member cannot turn off in Settings. */
+const ALWAYS_DELIVERED_KINDS: NotificationKind[] = ['payout', 'account'];
+
 export interface NewNotification {
   userId: string;
   kind: NotificationKind;
@@ -34,6 +37,9 @@ export async function notifyUser(
   }
 
   const user = getOnlyRow(await tx.select().from(users).where(eq(users.id, notification.userId)));
+  if (!user.receivesActivityMail && !ALWAYS_DELIVERED_KINDS.includes(notification.kind)) {
+    return;
+  }
   const subject = SENDER_PREFIX[user.language] + notification.title[user.language];
   const text = notification.body[user.language];
   if (user.email && user.emailVerifiedAt) {

@@ -12,6 +12,32 @@ export const accountReasons = {
     ja: 'このメールアドレスはすでに登録されています',
     en: 'This email is already registered',
   },
+  email_unconfirmed: {
+    status: 409,
+    ja: 'このメールアドレスはすでに登録されていますが、確認が済んでいません',
+    en: 'This email is already registered, but has not been confirmed',
+  },
+  wrong_password: { status: 400, ja: 'パスワードが違います', en: 'The password is incorrect' },
+  invalid_code: {
+    status: 400,
+    ja: '確認コードが違うか、有効期限が切れています',
+    en: 'The code is incorrect or has expired',
+  },
+  too_many_code_attempts: {
+    status: 429,
+    ja: '入力回数の上限に達しました。確認コードを再送信してください',
+    en: 'Too many attempts. Please ask for a new code',
+  },
+  phone_sign_in_unavailable: {
+    status: 403,
+    ja: '電話番号でのログインは現在ご利用いただけません',
+    en: 'Signing in by phone is not available',
+  },
+  cannot_block_self: {
+    status: 400,
+    ja: '自分をブロックすることはできません',
+    en: 'You cannot block yourself',
+  },
   reauthentication_required: {
     status: 403,
     ja: '安全のため、もう一度本人確認をしてください',
