@@ -15,6 +15,7 @@ import { createI18n } from './presentation/i18n/createI18n';
 import { expireSession } from './presentation/redux/sessionThunks';
 import { selectLanguageSetting } from './presentation/redux/settingsSlice';
 import { createAppStore, type AppStore } from './presentation/redux/store';
+import { startDictionarySync } from './startDictionarySync';
 
 export interface AppRuntime {
   services: AppServices;
@@ -64,5 +65,6 @@ export async function startApp(environment: AppEnvironment): Promise<AppRuntime>
     settings,
   });
 
+  startDictionarySync(services, store);
   return { services, store };
 }

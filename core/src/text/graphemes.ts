@@ -1,2 +1,2 @@
 // Hermes has no Intl.Segmenter, so every side counts with the same library.
-export { countGraphemes } from 'unicode-segmenter/grapheme';
+export { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';

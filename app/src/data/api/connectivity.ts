@@ -33,3 +33,14 @@ export function recheckConnectivity(): void {
     void NetInfo.refresh();
   }
 }
+
+/** Calls `listener` each time the API becomes reachable or the app returns to the foreground. */
+export function subscribeToResume(listener: () => void): void {
+  function handleChange(isActive: boolean): void {
+    if (isActive) {
+      listener();
+    }
+  }
+  onlineManager.subscribe(handleChange);
+  focusManager.subscribe(handleChange);
+}

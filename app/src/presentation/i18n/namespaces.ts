@@ -1,7 +1,9 @@
+import { listingTranslations } from '../components/listing/listingTranslations';
 import { commonTranslations } from './commonTranslations';
 
 export const NAMESPACES = {
   common: commonTranslations,
+  listing: listingTranslations,
 };
 
 type Namespaces = typeof NAMESPACES;

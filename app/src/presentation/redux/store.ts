@@ -7,10 +7,11 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { AppServices } from '../context/appServices';
+import { dictionarySlice } from './dictionarySlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(sessionSlice, settingsSlice);
+const rootReducer = combineSlices(dictionarySlice, sessionSlice, settingsSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
