@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Config from 'react-native-config';
 import { createNativeDevice } from './data/native/createNativeDevice';
-import { InAppBrowserView } from './data/native/InAppBrowserView';
 import type { AppEnvironment } from './presentation/context/appEnvironment';
+import { InAppBrowserView } from './presentation/native/InAppBrowserView';
 
 export function createNativeEnvironment(): AppEnvironment {
   if (!Config.API_URL) {

@@ -1,4 +1,10 @@
-import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword, STORAGE_TYPE } from 'react-native-keychain';
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
 import type { Keychain } from '../../domain/device/deviceServices';
 
 const SERVICE_NAME = 'jp.gareichi.app.session';

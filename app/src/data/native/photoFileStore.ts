@@ -1,4 +1,11 @@
-import { copyFile, DocumentDirectoryPath, exists, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  readdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import type { PhotoFileStore } from '../../domain/device/photoServices';
 import { toFileUri } from './fileUri';
 

@@ -1,19 +1,18 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
+import type { InAppBrowserViewProps } from '../context/appEnvironment';
 import { isHttpUrl, isNavigationAllowed } from './webUrls';
-
-interface InAppBrowserViewProps {
-  url: string;
-  onUrlChange: (url: string) => void;
-  onLoadError: () => void;
-}
 
 // WebView passes an address outside originWhitelist to another app. Matching every origin leaves
 // the decision to onShouldStartLoadWithRequest.
 const ALL_ORIGINS = ['*'];
 
 /** Shows http and https pages only. Cookies do not carry over from one view to the next. */
-export function InAppBrowserView({ url, onUrlChange, onLoadError }: InAppBrowserViewProps): ReactElement | null {
+export function InAppBrowserView({
+  url,
+  onUrlChange,
+  onLoadError,
+}: InAppBrowserViewProps): ReactElement | null {
   const lastReportedUrl = useRef<string>(null);
   // Android loads the initial address without calling onShouldStartLoadWithRequest.
   const isInitialUrlAllowed = isHttpUrl(url);
