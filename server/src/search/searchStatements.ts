@@ -82,17 +82,16 @@ function prepareStatements(db: Database, sort: SearchSort): SearchStatements {
   const selectMatches = sql`select ${keyColumns} from ${searchDocuments}
     where ${isMatch} and (${isAfterCursor}) is true`;
 
+  // "offset 0" keeps the visibility test above the sort, so it runs only until the page is full.
+  const sortBeforeTesting = sql`${inSortOrder} offset 0`;
+
   function prepareStatement(name: string, selectCandidates: SQL, sampleCount = sql`0`) {
-    // "offset 0" keeps the visibility test above the sort, so it runs only until the page is full.
     const page = sql`(
-      select * from (
-        select *, ${sampleCount} as sample_count from (${selectCandidates}) candidates
-        ${inSortOrder} offset 0
-      ) sorted
+      select * from (${selectCandidates}) candidates
       where (
         select ${listings.status} = any(${sql.placeholder('statuses')})
           and ${buildSellerCondition(sql.placeholder('viewerId'))}
-        from ${listings} where ${listings.id} = sorted.listing_id
+        from ${listings} where ${listings.id} = candidates.listing_id
       )
       ${inSortOrder} limit ${inlineNumber(MAX_PAGE_SIZE + 1)}
     ) page`;
@@ -101,7 +100,7 @@ function prepareStatements(db: Database, sort: SearchSort): SearchStatements {
         listing: listingSummaryColumns,
         sortKey: sql`page.sort_key`.mapWith(Number),
         sequence: sql`page.sequence`.mapWith(Number),
-        sampleCount: sql`page.sample_count`.mapWith(Number),
+        sampleCount: sampleCount.mapWith(Number),
       })
       .from(page)
       .innerJoin(listings, eq(listings.id, sql`page.listing_id`))
@@ -124,10 +123,11 @@ function prepareStatements(db: Database, sort: SearchSort): SearchStatements {
     ),
     sortSample: prepareStatement(
       'sample',
-      sql`${selectMatches} limit ${inlineNumber(SAMPLE_SIZE)}`,
-      sql`count(*) over ()`,
+      sql`select *, count(*) over () as sample_count
+        from (${selectMatches} limit ${inlineNumber(SAMPLE_SIZE)}) sample ${sortBeforeTesting}`,
+      sql`page.sample_count`,
     ),
-    sortMatches: prepareStatement('matches', selectMatches),
+    sortMatches: prepareStatement('matches', sql`${selectMatches} ${sortBeforeTesting}`),
   };
 }
 

@@ -5,6 +5,7 @@ import {
 } from '@gareichi/core/dictionary/dictionaryIndex';
 import { desc, not, sql } from 'drizzle-orm';
 import type { QueryRunner, Transaction } from '../../database/connection';
+import { definePreparedQuery } from '../../database/preparedQuery';
 import { getOnlyRow } from '../../database/rows';
 import { dictionaryVersions, terms } from '../tables';
 
@@ -16,11 +17,20 @@ function getCachedIndex(key: string): DictionaryIndex | undefined {
   return cache?.key === key ? cache.index : undefined;
 }
 
+const getCurrentVersionQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(dictionaryVersions)
+    .orderBy(desc(dictionaryVersions.version))
+    .limit(1)
+    .prepare('dictionary_version'),
+);
+
 /** Returns the current version, or no row before the first start. */
 export function selectCurrentVersion(
   db: QueryRunner,
 ): Promise<(typeof dictionaryVersions.$inferSelect)[]> {
-  return db.select().from(dictionaryVersions).orderBy(desc(dictionaryVersions.version)).limit(1);
+  return getCurrentVersionQuery(db).execute();
 }
 
 /** Checks the version on every call, so a change made on another server applies at once. */

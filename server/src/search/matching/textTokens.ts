@@ -121,12 +121,10 @@ function matchBigrams(word: Characters): TokenQuery {
   if (word.length === 2 && word.every(isKana) && strictText.includes('ー')) {
     return matchToken(strictText, WORD_FREQUENCY);
   }
-  const bigrams = word
-    .slice(1)
-    .map((_, position) => ({
-      token: joinCharacters(word.slice(position, position + 2)),
-      position,
-    }));
+  const bigrams = word.slice(1).map((_, position) => ({
+    token: joinCharacters(word.slice(position, position + 2)),
+    position,
+  }));
   return matchPhrase(bigrams, WORD_FREQUENCY);
 }
 

@@ -4,6 +4,7 @@ import { CATEGORY_LABELS } from '@gareichi/core/listings/listingOptions';
 import { and, eq, exists, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/connection';
+import { insertRows } from '../../database/insertRows';
 import type { JobDefinition, ScheduledTask } from '../../jobs/jobQueue';
 import { listings } from '../../listings/tables';
 import { notifications } from '../../notifications/tables';
@@ -12,8 +13,6 @@ import { indexListings } from '../indexListings';
 import { buildMatchCondition, buildSellerCondition } from '../matching/compileSearch';
 import { savedSearches, savedSearchMatches, searchDocuments } from '../tables';
 import { recompileSavedSearches } from './compileSavedSearches';
-
-const NOTIFICATION_BATCH_SIZE = 1000;
 
 type Alert = {
   savedSearchId: string;
@@ -96,18 +95,15 @@ export const savedSearchAlertJob: JobDefinition<AlertPayload> = {
 
       const alerts = await recordNewMatches(tx, listingIds);
       const createdAt = clock.now();
-      for (let start = 0; start < alerts.length; start += NOTIFICATION_BATCH_SIZE) {
-        await tx.insert(notifications).values(
-          alerts.slice(start, start + NOTIFICATION_BATCH_SIZE).map(alert => ({
-            userId: alert.userId,
-            kind: 'saved_search' as const,
-            title: buildTitle(alert.query),
-            body: buildBody(alert),
-            target: { type: 'saved_search' as const, savedSearchId: alert.savedSearchId },
-            createdAt,
-          })),
-        );
-      }
+      const rows = alerts.map(alert => ({
+        userId: alert.userId,
+        kind: 'saved_search' as const,
+        title: buildTitle(alert.query),
+        body: buildBody(alert),
+        target: { type: 'saved_search' as const, savedSearchId: alert.savedSearchId },
+        createdAt,
+      }));
+      await insertRows(tx, notifications, rows);
     }),
 };
 
