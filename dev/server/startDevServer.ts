@@ -8,6 +8,7 @@ import type { MediaStore } from '@gareichi/server/media/mediaStore';
 import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import type { Hono } from 'hono';
+import { DEV_OPERATOR_BANK } from './devOperatorBank';
 import { mountDevRoutes, type StandIns } from './devRoutes';
 import { mountLegalPages } from './legalPages';
 import { MovableClock } from './movableClock';
@@ -56,6 +57,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const standIns: StandIns = { clock: new MovableClock(), outbox: new Outbox() };
   const services: ServerServices = {
     config: {
+      operatorBank: DEV_OPERATOR_BANK,
       publicUrl: url,
       tokenSecret,
       consoleDirectory: options.consoleDirectory,

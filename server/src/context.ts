@@ -3,6 +3,7 @@ import type { Database } from './database/connection';
 import type { JobQueue } from './jobs/jobQueue';
 import type { MediaStore } from './media/mediaStore';
 import type { Mailer, SmsGateway } from './notifications/senders';
+import type { OperatorBank } from './proceeds/operatorBank';
 
 /** Business time: deadlines, the weekday rule and every stored timestamp. */
 export interface Clock {
@@ -10,6 +11,7 @@ export interface Clock {
 }
 
 export interface ServerConfig {
+  operatorBank: OperatorBank;
   /** The origin at which clients reach this server, without a trailing slash. */
   publicUrl: string;
   /** Signs tokens. At least 32 characters. */

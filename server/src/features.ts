@@ -4,6 +4,7 @@ import type { Feature } from './feature';
 import { listingsFeature } from './listings/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
+import { proceedsFeature } from './proceeds/feature';
 import { searchFeature } from './search/feature';
 
 // prettier-ignore
@@ -13,5 +14,6 @@ export const FEATURES: Feature[] = [
   listingsFeature,
   mediaFeature,
   notificationsFeature,
+  proceedsFeature,
   searchFeature,
 ];

@@ -4,6 +4,7 @@ import { createLogger } from './logger';
 import { createDirectoryMediaStore } from './media/mediaStore';
 import { createHttpSmsGateway, createSmtpMailer } from './notifications/senders';
 import { CONSOLE_DIRECTORY } from './paths';
+import { toOperatorBank } from './proceeds/operatorBank';
 import { readSettings, settingsSchema } from './settings';
 import { exitOnSettingsError } from './settingsError';
 
@@ -12,6 +13,7 @@ async function startServer(): Promise<void> {
   const logger = createLogger(settings.LOG_LEVEL);
   const server = await createServer({
     config: {
+      operatorBank: toOperatorBank(settings),
       publicUrl: settings.PUBLIC_URL,
       tokenSecret: settings.TOKEN_SECRET,
       consoleDirectory: CONSOLE_DIRECTORY,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { operatorBankSettingsSchema } from './proceeds/operatorBank';
 import { SettingsError } from './settingsError';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
@@ -13,6 +14,8 @@ export const settingsSchema = z.object({
   PRIVACY_URL: httpUrlSchema,
   MEDIA_DIRECTORY: z.string(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+
+  ...operatorBankSettingsSchema.shape,
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),

@@ -27,3 +27,12 @@ export function addDays(date: JapanDate, dayCount: number): JapanDate {
 export function getDayOfWeek(date: JapanDate): number {
   return new Date(`${date}T00:00:00Z`).getUTCDay();
 }
+
+export function isWeekend(date: JapanDate): boolean {
+  const dayOfWeek = getDayOfWeek(date);
+  return dayOfWeek === 0 || dayOfWeek === 6;
+}
+
+export function getNextJapanMidnight(instant: Date): Date {
+  return getStartOfJapanDate(addDays(toJapanDate(instant), 1));
+}

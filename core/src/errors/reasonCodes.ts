@@ -2,6 +2,7 @@ import { accountReasons } from './reasons/accounts';
 import { commonReasons } from './reasons/common';
 import { listingReasons } from './reasons/listings';
 import { mediaReasons } from './reasons/media';
+import { payoutReasons } from './reasons/payouts';
 import { searchReasons } from './reasons/search';
 
 /** The HTTP status and messages of every `code` that the API returns in an error body. */
@@ -10,6 +11,7 @@ export const REASONS = {
   ...commonReasons,
   ...listingReasons,
   ...mediaReasons,
+  ...payoutReasons,
   ...searchReasons,
 };
 

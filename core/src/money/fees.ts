@@ -2,6 +2,8 @@ export const SALES_FEE_PERCENT = 10;
 export const KONBINI_PAYMENT_FEE = 108;
 export const PAYOUT_FEE = 216;
 export const MIN_PAYOUT_AMOUNT = PAYOUT_FEE + 1;
+/** The amount field of a Zengin record has 10 digits. */
+export const MAX_PAYOUT_AMOUNT = 9_999_999_999;
 
 export const PAYMENT_METHODS = ['card', 'konbini'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];

@@ -3,8 +3,14 @@ import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { QueryRunner, Transaction } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
-import { sumYen } from './sumYen';
+import { sumYen } from './aggregates';
 import { balanceEntries } from './tables';
+
+/** Options for a transaction whose queries all see the same state of the books. */
+export const SNAPSHOT_TRANSACTION = {
+  isolationLevel: 'repeatable read',
+  accessMode: 'read only',
+} as const;
 
 export async function readBalance(db: QueryRunner, userId: string): Promise<number> {
   const rows = await db
@@ -14,12 +20,14 @@ export async function readBalance(db: QueryRunner, userId: string): Promise<numb
   return getOnlyRow(rows).balance;
 }
 
-/**
- * Locks the member's row until `tx` ends and returns their balance. Every debit takes this lock, so
- * the balance cannot decrease while it is held.
- */
-export async function lockBalance(tx: Transaction, userId: string): Promise<number> {
+/** Serializes one member's debits and bank account changes until `tx` ends. */
+export async function lockMember(tx: Transaction, userId: string): Promise<void> {
   await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+}
+
+/** Returns the member's balance, which then cannot decrease until `tx` ends. */
+export async function lockBalance(tx: Transaction, userId: string): Promise<number> {
+  await lockMember(tx, userId);
   return readBalance(tx, userId);
 }
 

@@ -25,6 +25,7 @@ import {
   defineSequenceColumn,
   defineTimestampColumn,
 } from '../database/columns';
+import { orders } from '../orders/tables';
 
 function defineBankAccountColumns() {
   return {
@@ -131,7 +132,7 @@ export const balanceEntries = pgTable(
       .references(() => users.id),
     kind: text({ enum: BALANCE_ENTRY_KINDS }).notNull(),
     amount: bigint({ mode: 'number' }).notNull(),
-    orderId: uuid(),
+    orderId: uuid().references(() => orders.id),
     payoutId: uuid().references(() => payouts.id),
     createdAt: defineTimestampColumn().notNull(),
   },

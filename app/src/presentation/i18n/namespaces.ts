@@ -1,7 +1,9 @@
 import { listingTranslations } from '../components/listing/listingTranslations';
+import { bankTranslations } from '@gareichi/core/bank/bankTranslations';
 import { commonTranslations } from './commonTranslations';
 
 export const NAMESPACES = {
+  bank: bankTranslations,
   common: commonTranslations,
   listing: listingTranslations,
 };

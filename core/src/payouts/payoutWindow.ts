@@ -1,0 +1,24 @@
+import { getNextJapanMidnight, isWeekend, toJapanDate } from '../calendar/japanTime';
+
+/** The weekday rule: requests are accepted from Monday to Friday in Japan, holidays included. */
+export function isPayoutOpen(instant: Date): boolean {
+  return !isWeekend(toJapanDate(instant));
+}
+
+/** Returns when requests are accepted again, or `null` if they are accepted at `instant`. */
+export function getNextPayoutOpening(instant: Date): Date | null {
+  if (isPayoutOpen(instant)) {
+    return null;
+  }
+  const midnight = getNextJapanMidnight(instant);
+  return getNextPayoutOpening(midnight) ?? midnight;
+}
+
+/**
+ * Returns how long a client waits for the server's next midnight, `elapsedMs` after it received
+ * `serverTime`. The reply's travel time makes the wait slightly long, never short.
+ */
+export function getDelayUntilServerMidnight(serverTime: Date, elapsedMs: number): number {
+  const remainingMs = getNextJapanMidnight(serverTime).getTime() - serverTime.getTime();
+  return Math.max(0, remainingMs - Math.max(0, elapsedMs));
+}
