@@ -24,12 +24,12 @@ export interface Mention {
 
 type Characters = readonly FoldedCharacter[];
 
-/** Whether a word can continue into `characters[index]`: "Z900 RS" is one word, "Z1 100" is two. */
-function canContinueWord(characters: Characters, index: number): boolean {
-  const next = characters[index];
-  if (!next || next.separator === 'punctuation') return false;
-  const isBetweenDigits = next.script === 'digit' && characters[index - 1]?.script === 'digit';
-  return !isBetweenDigits || next.separator === 'none';
+/** Whether a space lies between two digits, which usually starts a new number: "Z1 100円". */
+function hasSpacedDigits(word: Characters): boolean {
+  return word.some(
+    ({ script, separator }, index) =>
+      separator === 'space' && script === 'digit' && word[index - 1]?.script === 'digit',
+  );
 }
 
 function isInsideAlphanumericWord(characters: Characters, index: number): boolean {
@@ -89,6 +89,8 @@ function selectSpellings(trie: TrieNode, characters: Characters, mention: Mentio
     return [];
   }
   const word = characters.slice(start, end);
+  if (hasSpacedDigits(word)) return spellings.filter(spelling => /\d \d/.test(spelling.text));
+
   const strictText = joinStrictCharacters(word);
   const strictSpellings = spellings.filter(spelling => spelling.strictText === strictText);
   const closestSpellings = strictSpellings.length > 0 ? strictSpellings : spellings;
@@ -119,7 +121,7 @@ function listMentionsAt(trie: TrieNode, characters: Characters, start: number): 
       });
       if (spellings.length > 0) mentions.push({ start, end, spellings });
     }
-    if (!canContinueWord(characters, end)) break;
+    if (characters[end]?.separator === 'punctuation') break;
     node = node.children.get(characters[end]?.value ?? '');
   }
   return mentions;
