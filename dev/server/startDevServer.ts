@@ -5,9 +5,12 @@ import type { ServerContext, ServerServices } from '@gareichi/server/context';
 import { createServer } from '@gareichi/server/createServer';
 import { createLogger } from '@gareichi/server/logger';
 import type { MediaStore } from '@gareichi/server/media/mediaStore';
+import { KomojuProcessor } from '@gareichi/server/payments/komoju/komojuProcessor';
 import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import type { Hono } from 'hono';
+import type { FakeKomoju } from '../komoju/fakeKomoju';
+import { getFakeKomojuSettings, mountFakeKomoju } from '../komoju/startFakeKomoju';
 import { DEV_OPERATOR_BANK } from './devOperatorBank';
 import { mountDevRoutes, type StandIns } from './devRoutes';
 import { mountLegalPages } from './legalPages';
@@ -35,6 +38,7 @@ export interface DevServer extends StandIns {
   url: string;
   app: Hono;
   context: ServerContext;
+  komoju: FakeKomoju;
   close: () => Promise<void>;
 }
 
@@ -52,7 +56,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   // Listening comes first because the server's own URL contains the port.
   const httpServer = createHttpServer().listen(port, host);
   await once(httpServer, 'listening');
-  const url = options.publicUrl ?? `http://${host}:${(httpServer.address() as AddressInfo).port}`;
+  const localUrl = `http://${host}:${(httpServer.address() as AddressInfo).port}`;
+  const url = options.publicUrl ?? localUrl;
 
   const standIns: StandIns = { clock: new MovableClock(), outbox: new Outbox() };
   const services: ServerServices = {
@@ -70,9 +75,16 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock: standIns.clock,
     mailer: standIns.outbox,
     smsGateway: standIns.outbox,
+    paymentProcessor: new KomojuProcessor(getFakeKomojuSettings(localUrl)),
   };
   const server = await createServer({ ...services, ...options.overrideServices?.(services) });
 
+  const komoju = await mountFakeKomoju(server.app, {
+    pool: server.context.db.$client,
+    clock: standIns.clock,
+    publicUrl: url,
+    serverUrl: localUrl,
+  });
   mountDevRoutes(server.app, server.context, standIns);
   mountLegalPages(server.app);
   if (options.browserAppDirectory) {
@@ -87,7 +99,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ...server,
     ...standIns,
     url,
+    komoju,
     async close() {
+      await komoju.webhooks.waitUntilIdle();
       httpServer.close().closeAllConnections();
       await server.close();
     },

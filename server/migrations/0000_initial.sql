@@ -193,14 +193,14 @@ CREATE TABLE "orders" (
 );
 --> statement-breakpoint
 CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"order_id" uuid NOT NULL,
 	"rater_id" uuid NOT NULL,
 	"ratee_id" uuid NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ratings_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"value" text NOT NULL,
 	"comment" text,
-	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "ratings_rater_id_order_id_pk" PRIMARY KEY("rater_id","order_id")
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payment_attempts" (
@@ -395,7 +395,7 @@ ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" F
 ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "orders" ADD CONSTRAINT "orders_cover_media_id_media_id_fk" FOREIGN KEY ("cover_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_cover_media_id_media_id_fk" FOREIGN KEY ("cover_media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_rater_id_users_id_fk" FOREIGN KEY ("rater_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_ratee_id_users_id_fk" FOREIGN KEY ("ratee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -433,6 +433,7 @@ CREATE INDEX "orders_seller_index" ON "orders" USING btree ("seller_id","sequenc
 CREATE INDEX "orders_status_index" ON "orders" USING btree ("status","sequence");--> statement-breakpoint
 CREATE INDEX "orders_cover_media_index" ON "orders" USING btree ("cover_media_id");--> statement-breakpoint
 CREATE INDEX "orders_disputed_index" ON "orders" USING btree ("sequence") WHERE "orders"."disputed_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "ratings_rater_index" ON "ratings" USING btree ("rater_id","order_id");--> statement-breakpoint
 CREATE INDEX "ratings_ratee_index" ON "ratings" USING btree ("ratee_id","sequence");--> statement-breakpoint
 CREATE INDEX "payment_attempts_order_index" ON "payment_attempts" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_attempts_open_index" ON "payment_attempts" USING btree ("order_id") WHERE "payment_attempts"."status" = 'open';--> statement-breakpoint

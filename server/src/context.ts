@@ -3,6 +3,7 @@ import type { Database } from './database/connection';
 import type { JobQueue } from './jobs/jobQueue';
 import type { MediaStore } from './media/mediaStore';
 import type { Mailer, SmsGateway } from './notifications/senders';
+import type { PaymentProcessor } from './payments/paymentProcessor';
 import type { OperatorBank } from './proceeds/operatorBank';
 
 /** Business time: deadlines, the weekday rule and every stored timestamp. */
@@ -32,6 +33,7 @@ export interface ServerServices {
   /** `null` disables phone sign-in. */
   smsGateway: SmsGateway | null;
   mediaStore: MediaStore;
+  paymentProcessor: PaymentProcessor;
 }
 
 /** What routes, jobs and scheduled tasks receive. */

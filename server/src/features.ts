@@ -4,6 +4,8 @@ import type { Feature } from './feature';
 import { listingsFeature } from './listings/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
+import { ordersFeature } from './orders/feature';
+import { paymentsFeature } from './payments/feature';
 import { proceedsFeature } from './proceeds/feature';
 import { searchFeature } from './search/feature';
 
@@ -14,6 +16,8 @@ export const FEATURES: Feature[] = [
   listingsFeature,
   mediaFeature,
   notificationsFeature,
+  ordersFeature,
+  paymentsFeature,
   proceedsFeature,
   searchFeature,
 ];

@@ -4,6 +4,7 @@ import { createLogger } from './logger';
 import { createDirectoryMediaStore } from './media/mediaStore';
 import { createHttpSmsGateway, createSmtpMailer } from './notifications/senders';
 import { CONSOLE_DIRECTORY } from './paths';
+import { KomojuProcessor } from './payments/komoju/komojuProcessor';
 import { toOperatorBank } from './proceeds/operatorBank';
 import { readSettings, settingsSchema } from './settings';
 import { exitOnSettingsError } from './settingsError';
@@ -28,6 +29,12 @@ async function startServer(): Promise<void> {
       ? createHttpSmsGateway(settings.SMS_GATEWAY_URL, settings.SMS_GATEWAY_TOKEN)
       : null,
     mediaStore: createDirectoryMediaStore(settings.MEDIA_DIRECTORY),
+    paymentProcessor: new KomojuProcessor({
+      apiUrl: settings.KOMOJU_API_URL,
+      secretKey: settings.KOMOJU_SECRET_KEY,
+      webhookSecret: settings.KOMOJU_WEBHOOK_SECRET,
+      cashCaps: { store: settings.STORE_PAYMENT_CAP, atm: settings.ATM_PAYMENT_CAP },
+    }),
   });
 
   const httpServer = serve(

@@ -4,6 +4,8 @@ import { SettingsError } from './settingsError';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+export const DEFAULT_CASH_PAYMENT_CAPS = { store: 299_999, atm: 999_999 };
+
 export const settingsSchema = z.object({
   DATABASE_URL: z.string(),
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
@@ -21,6 +23,12 @@ export const settingsSchema = z.object({
   MAIL_FROM: z.string(),
   SMS_GATEWAY_URL: httpUrlSchema.optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
+
+  KOMOJU_API_URL: httpUrlSchema.default('https://komoju.com/api/v1'),
+  KOMOJU_SECRET_KEY: z.string(),
+  KOMOJU_WEBHOOK_SECRET: z.string(),
+  STORE_PAYMENT_CAP: z.coerce.number().int().positive().default(DEFAULT_CASH_PAYMENT_CAPS.store),
+  ATM_PAYMENT_CAP: z.coerce.number().int().positive().default(DEFAULT_CASH_PAYMENT_CAPS.atm),
 });
 
 /** Parses `environment` with `schema`. An empty variable counts as unset. */

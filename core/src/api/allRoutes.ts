@@ -6,11 +6,14 @@ import { configRoutes } from './configRoutes';
 import { listingRoutes } from './listingRoutes';
 import { mediaRoutes } from './mediaRoutes';
 import { notificationRoutes } from './notificationRoutes';
+import { orderRoutes } from './orderRoutes';
 import { payoutBatchRoutes } from './payoutBatchRoutes';
 import { proceedsRoutes } from './proceedsRoutes';
 import { profileRoutes } from './profileRoutes';
+import { ratingRoutes } from './ratingRoutes';
 import type { RouteContract } from './routeContract';
 import { searchRoutes } from './searchRoutes';
+import { staffOrderRoutes } from './staffOrderRoutes';
 
 /** Every contract of the API. The OpenAPI document is generated from this list. */
 export const ALL_ROUTES: RouteContract[] = [
@@ -22,8 +25,11 @@ export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(listingRoutes),
   ...Object.values(mediaRoutes),
   ...Object.values(notificationRoutes),
+  ...Object.values(orderRoutes),
   ...Object.values(payoutBatchRoutes),
   ...Object.values(proceedsRoutes),
   ...Object.values(profileRoutes),
+  ...Object.values(ratingRoutes),
   ...Object.values(searchRoutes),
+  ...Object.values(staffOrderRoutes),
 ];

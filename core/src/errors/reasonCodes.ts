@@ -2,6 +2,7 @@ import { accountReasons } from './reasons/accounts';
 import { commonReasons } from './reasons/common';
 import { listingReasons } from './reasons/listings';
 import { mediaReasons } from './reasons/media';
+import { orderReasons } from './reasons/orders';
 import { payoutReasons } from './reasons/payouts';
 import { searchReasons } from './reasons/search';
 
@@ -11,6 +12,7 @@ export const REASONS = {
   ...commonReasons,
   ...listingReasons,
   ...mediaReasons,
+  ...orderReasons,
   ...payoutReasons,
   ...searchReasons,
 };

@@ -54,3 +54,14 @@ export async function claimIdempotencyKey(
   }
   return { resourceId: firstRequest.resourceId, isReplay: true };
 }
+
+/** Frees the key that created `resourceId`, so that repeating the request creates a new resource. */
+export async function releaseIdempotencyKey(
+  tx: Transaction,
+  userId: string,
+  resourceId: string,
+): Promise<void> {
+  await tx
+    .delete(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.resourceId, resourceId)));
+}

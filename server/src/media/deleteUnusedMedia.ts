@@ -4,13 +4,14 @@ import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { ScheduledTask } from '../jobs/jobQueue';
 import { photos } from '../listings/tables';
+import { orders } from '../orders/tables';
 import { getPhotoKey, PHOTO_VARIANTS } from './photoUrls';
 import { media } from './tables';
 
 const UNUSED_MEDIA_LIFETIME_MS = 7 * DAY_MS;
 
 /** Every column whose reference keeps a media row alive. Each also has a foreign key. */
-const MEDIA_REFERENCES = [photos.mediaId, users.avatarMediaId];
+const MEDIA_REFERENCES = [photos.mediaId, orders.coverMediaId, users.avatarMediaId];
 
 /** Deletes the media rows that match `condition` and that nothing refers to, and their files. */
 export async function deleteUnusedMedia(

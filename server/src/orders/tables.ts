@@ -1,3 +1,4 @@
+import type { AddressFields } from '@gareichi/core/api/addressRoutes';
 import { SHIPPING_METHODS, SHIPPING_PAYERS } from '@gareichi/core/listings/listingOptions';
 import { PAYMENT_METHODS } from '@gareichi/core/money/fees';
 import {
@@ -14,7 +15,6 @@ import {
   integer,
   jsonb,
   pgTable,
-  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -28,15 +28,6 @@ import {
 } from '../database/columns';
 import { listings } from '../listings/tables';
 import { media } from '../media/tables';
-
-export interface AddressSnapshot {
-  name: string;
-  postalCode: string;
-  prefecture: string;
-  line1: string;
-  line2: string | null;
-  phone: string;
-}
 
 export const orders = pgTable(
   'orders',
@@ -54,7 +45,7 @@ export const orders = pgTable(
       .references(() => users.id),
     // Copied from the listing, which becomes editable again if the order is cancelled.
     itemName: text().notNull(),
-    coverMediaId: uuid().references(() => media.id, { onDelete: 'set null' }),
+    coverMediaId: uuid().references(() => media.id),
     coverThumbhash: text(),
     shippingPayer: text({ enum: SHIPPING_PAYERS }).notNull(),
     price: integer().notNull(),
@@ -73,7 +64,7 @@ export const orders = pgTable(
     carrier: text({ enum: SHIPPING_METHODS }),
     trackingNo: text(),
     /** `null` once the buyer has deleted their account. */
-    addressSnapshot: jsonb().$type<AddressSnapshot>(),
+    addressSnapshot: jsonb().$type<AddressFields>(),
     wasPaymentRefused: boolean().notNull().default(false),
     hasBuyerRated: boolean().notNull().default(false),
     hasSellerRated: boolean().notNull().default(false),
@@ -140,6 +131,7 @@ export const messages = pgTable(
 export const ratings = pgTable(
   'ratings',
   {
+    id: defineIdColumn(),
     orderId: uuid()
       .notNull()
       .references(() => orders.id),
@@ -155,7 +147,7 @@ export const ratings = pgTable(
     createdAt: defineTimestampColumn().notNull(),
   },
   table => [
-    primaryKey({ columns: [table.raterId, table.orderId] }),
+    uniqueIndex('ratings_rater_index').on(table.raterId, table.orderId),
     index('ratings_ratee_index').on(table.rateeId, table.sequence),
   ],
 );

@@ -1,21 +1,17 @@
+import type { BankAccountInput } from '@gareichi/core/bank/bankAccountInput';
 import type { Language } from '@gareichi/core/i18n/language';
 import type { PaymentMethod } from '@gareichi/core/money/fees';
 import type { CashPaymentCaps, PayAt } from '@gareichi/core/orders/paymentOptions';
 
-export interface AtmPayer {
-  phone: string;
-  familyNameKana: string;
-  givenNameKana: string;
-}
-
 export type PaymentChannel =
   | { type: 'card'; returnUrl: string }
   | { type: 'store'; store: Exclude<PayAt, 'atm'>; email: string }
-  | ({ type: 'atm'; email: string } & AtmPayer);
+  | { type: 'atm'; email: string; phone: string; familyNameKana: string; givenNameKana: string };
 
 export interface PaymentRequest {
   /** Repeating a request with the same `attemptId` creates no second payment. */
   attemptId: string;
+  orderId: string;
   amount: number;
   language: Language;
   channel: PaymentChannel;
@@ -48,14 +44,8 @@ export type PaymentState =
   | { status: 'open' | 'refused' | 'closed' }
   | { status: 'captured'; paymentId: string; amount: number };
 
-export interface RefundBankAccount {
-  bankCode: string;
+export interface RefundBankAccount extends BankAccountInput {
   bankName: string;
-  branchCode: string;
-  accountType: 'ordinary' | 'current';
-  accountNo: string;
-  /** In half-width katakana. */
-  holderKana: string;
 }
 
 export interface RefundRequest {
