@@ -17,6 +17,8 @@ export function mountDevRoutes(
   context: ServerContext,
   { clock, outbox }: StandIns,
 ): void {
+  app.get('/dev/clock', c => c.json({ now: clock.now() }));
+
   app.post('/dev/clock', async c => {
     const { now } = parseInput(clockBodySchema, await c.req.json(), 'en');
     clock.moveTo(now === null ? null : new Date(now));

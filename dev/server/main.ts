@@ -1,0 +1,4 @@
+import { exitOnSettingsError } from '@gareichi/server/settingsError';
+import { runDevMarket } from './runDevMarket';
+
+await runDevMarket().catch(exitOnSettingsError);
