@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { adsFeature } from './ads/feature';
 import { consoleFeature } from './console/feature';
 import type { Feature } from './feature';
 import { listingsFeature } from './listings/feature';
@@ -12,6 +13,7 @@ import { searchFeature } from './search/feature';
 // prettier-ignore
 export const FEATURES: Feature[] = [
   accountsFeature,
+  adsFeature,
   consoleFeature,
   listingsFeature,
   mediaFeature,

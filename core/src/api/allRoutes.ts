@@ -1,8 +1,11 @@
 import { addressRoutes } from './addressRoutes';
 import { authRoutes } from './authRoutes';
+import { bannerRoutes } from './bannerRoutes';
 import { blockRoutes } from './blockRoutes';
 import { bankRoutes } from './bankRoutes';
+import { commentRoutes } from './commentRoutes';
 import { configRoutes } from './configRoutes';
+import { likeRoutes } from './likeRoutes';
 import { listingRoutes } from './listingRoutes';
 import { mediaRoutes } from './mediaRoutes';
 import { notificationRoutes } from './notificationRoutes';
@@ -12,16 +15,21 @@ import { proceedsRoutes } from './proceedsRoutes';
 import { profileRoutes } from './profileRoutes';
 import { ratingRoutes } from './ratingRoutes';
 import type { RouteContract } from './routeContract';
+import { reportRoutes } from './reportRoutes';
 import { searchRoutes } from './searchRoutes';
 import { staffOrderRoutes } from './staffOrderRoutes';
+import { sellerRoutes } from './sellerRoutes';
 
 /** Every contract of the API. The OpenAPI document is generated from this list. */
 export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(addressRoutes),
   ...Object.values(authRoutes),
+  ...Object.values(bannerRoutes),
   ...Object.values(blockRoutes),
   ...Object.values(bankRoutes),
+  ...Object.values(commentRoutes),
   ...Object.values(configRoutes),
+  ...Object.values(likeRoutes),
   ...Object.values(listingRoutes),
   ...Object.values(mediaRoutes),
   ...Object.values(notificationRoutes),
@@ -32,4 +40,7 @@ export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(ratingRoutes),
   ...Object.values(searchRoutes),
   ...Object.values(staffOrderRoutes),
+  ...Object.values(reportRoutes),
+  ...Object.values(searchRoutes),
+  ...Object.values(sellerRoutes),
 ];

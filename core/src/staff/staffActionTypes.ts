@@ -9,6 +9,7 @@ export const STAFF_ACTION_LABELS = {
   suspend_member: { ja: '会員を利用停止', en: 'Suspended a member' },
   reinstate_member: { ja: '利用停止を解除', en: 'Reinstated a member' },
   remove_listing: { ja: '商品を削除', en: 'Removed a listing' },
+  delete_comment: { ja: 'コメントを削除', en: 'Deleted a comment' },
   close_report: { ja: '通報の対応を完了', en: 'Closed a report' },
 
   resume_order: { ja: '取引を再開', en: 'Resumed an order' },

@@ -1,6 +1,16 @@
 import type { Feature } from '../feature';
+import { commentHandlers } from './commentHandlers';
+import { likeHandlers } from './likeHandlers';
 import { listingHandlers } from './listingHandlers';
+import { reportHandlers } from './reportHandlers';
+import { sellerHandlers } from './sellerHandlers';
 
 export const listingsFeature: Feature = {
-  routes: [...listingHandlers],
+  routes: [
+    ...commentHandlers,
+    ...likeHandlers,
+    ...listingHandlers,
+    ...reportHandlers,
+    ...sellerHandlers,
+  ],
 };

@@ -8,6 +8,11 @@ import {
   SHIPPING_PAYERS,
 } from '@gareichi/core/listings/listingOptions';
 import { MAX_PHOTO_COUNT, MAX_PRICE, MIN_PRICE } from '@gareichi/core/listings/listingRules';
+import {
+  REPORT_REASONS,
+  REPORT_STATUSES,
+  REPORT_TARGET_TYPES,
+} from '@gareichi/core/listings/reportOptions';
 import { between, sql } from 'drizzle-orm';
 import {
   check,
@@ -17,6 +22,7 @@ import {
   primaryKey,
   smallint,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
@@ -107,3 +113,54 @@ export const likes = pgTable(
     index('likes_user_index').on(table.userId, table.sequence),
   ],
 );
+
+export const comments = pgTable(
+  'comments',
+  {
+    id: defineIdColumn(),
+    sequence: defineSequenceColumn(),
+    listingId: uuid()
+      .notNull()
+      .references(() => listings.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    body: text().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
+  },
+  table => [
+    index('comments_listing_index').on(table.listingId, table.sequence),
+    index('comments_user_index').on(table.userId),
+  ],
+);
+export type CommentRow = typeof comments.$inferSelect;
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: defineIdColumn(),
+    sequence: defineSequenceColumn(),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
+    targetType: text({ enum: REPORT_TARGET_TYPES }).notNull(),
+    targetId: uuid().notNull(),
+    reportedMemberId: uuid()
+      .notNull()
+      .references(() => users.id),
+    listingId: uuid().references(() => listings.id),
+    /** A copy, because the author can delete the comment before staff read the report. */
+    commentBody: text(),
+    reason: text({ enum: REPORT_REASONS }).notNull(),
+    detail: text().notNull(),
+    status: text({ enum: REPORT_STATUSES }).notNull().default('open'),
+    createdAt: defineTimestampColumn().notNull(),
+  },
+  table => [
+    index('reports_status_index').on(table.status, table.sequence),
+    uniqueIndex('reports_open_target_index')
+      .on(table.reporterId, table.targetId)
+      .where(sql`${table.status} = 'open'`),
+  ],
+);
+export type ReportRow = typeof reports.$inferSelect;

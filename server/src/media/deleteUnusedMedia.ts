@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS } from '@gareichi/core/calendar/durations';
 import { and, eq, inArray, lt, notExists, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { banners } from '../ads/tables';
 import type { ServerContext } from '../context';
 import type { ScheduledTask } from '../jobs/jobQueue';
 import { photos } from '../listings/tables';
@@ -11,7 +12,12 @@ import { media } from './tables';
 const UNUSED_MEDIA_LIFETIME_MS = 7 * DAY_MS;
 
 /** Every column whose reference keeps a media row alive. Each also has a foreign key. */
-const MEDIA_REFERENCES = [photos.mediaId, orders.coverMediaId, users.avatarMediaId];
+const MEDIA_REFERENCES = [
+  banners.photoId,
+  photos.mediaId,
+  orders.coverMediaId,
+  users.avatarMediaId,
+];
 
 /** Deletes the media rows that match `condition` and that nothing refers to, and their files. */
 export async function deleteUnusedMedia(

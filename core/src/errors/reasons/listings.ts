@@ -11,4 +11,14 @@ export const listingReasons = {
     ja: '購入された商品は編集・削除できません',
     en: 'An item cannot be edited or deleted once it is bought',
   },
+  comment_blocked: {
+    status: 403,
+    ja: 'この出品者の商品にはコメントできません',
+    en: "You cannot comment on this seller's items",
+  },
+  report_closed: {
+    status: 409,
+    ja: 'この通報はすでに対応済みです',
+    en: 'This report is already closed',
+  },
 } as const satisfies ReasonTable;
