@@ -9,6 +9,8 @@ import { ordersFeature } from './orders/feature';
 import { paymentsFeature } from './payments/feature';
 import { proceedsFeature } from './proceeds/feature';
 import { searchFeature } from './search/feature';
+import { staffFeature } from './staff/feature';
+import { tradersFeature } from './traders/feature';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -22,4 +24,6 @@ export const FEATURES: Feature[] = [
   paymentsFeature,
   proceedsFeature,
   searchFeature,
+  staffFeature,
+  tradersFeature,
 ];

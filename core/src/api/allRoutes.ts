@@ -6,6 +6,7 @@ import { bankRoutes } from './bankRoutes';
 import { commentRoutes } from './commentRoutes';
 import { configRoutes } from './configRoutes';
 import { likeRoutes } from './likeRoutes';
+import { importRoutes } from './importRoutes';
 import { listingRoutes } from './listingRoutes';
 import { mediaRoutes } from './mediaRoutes';
 import { notificationRoutes } from './notificationRoutes';
@@ -19,6 +20,8 @@ import { reportRoutes } from './reportRoutes';
 import { searchRoutes } from './searchRoutes';
 import { staffOrderRoutes } from './staffOrderRoutes';
 import { sellerRoutes } from './sellerRoutes';
+import { staffRoutes } from './staffRoutes';
+import { traderRoutes } from './traderRoutes';
 
 /** Every contract of the API. The OpenAPI document is generated from this list. */
 export const ALL_ROUTES: RouteContract[] = [
@@ -30,6 +33,7 @@ export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(commentRoutes),
   ...Object.values(configRoutes),
   ...Object.values(likeRoutes),
+  ...Object.values(importRoutes),
   ...Object.values(listingRoutes),
   ...Object.values(mediaRoutes),
   ...Object.values(notificationRoutes),
@@ -43,4 +47,6 @@ export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(reportRoutes),
   ...Object.values(searchRoutes),
   ...Object.values(sellerRoutes),
+  ...Object.values(staffRoutes),
+  ...Object.values(traderRoutes),
 ];

@@ -22,6 +22,8 @@ export interface RouteContract {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** Replaces the default size limit of a JSON body. */
+  maxBodyBytes?: number;
   /** The request is multipart, with one file in the field `file`. */
   upload?: { maxBytes: number; tooLargeCode: ReasonCode };
   /** The route honours an `Idempotency-Key` header. */

@@ -11,9 +11,12 @@ import { parseRequest } from './requestParsing';
 const MAX_JSON_BODY_BYTES = 512 * 1024;
 const MULTIPART_OVERHEAD_BYTES = 4096;
 
-export function limitBodySize(upload?: RouteContract['upload']): MiddlewareHandler {
+export function limitBodySize(
+  upload?: RouteContract['upload'],
+  maxBodyBytes = MAX_JSON_BODY_BYTES,
+): MiddlewareHandler {
   return bodyLimit({
-    maxSize: upload ? upload.maxBytes + MULTIPART_OVERHEAD_BYTES : MAX_JSON_BODY_BYTES,
+    maxSize: upload ? upload.maxBytes + MULTIPART_OVERHEAD_BYTES : maxBodyBytes,
     onError() {
       throw new RequestError(upload?.tooLargeCode ?? 'body_too_large');
     },
@@ -46,8 +49,9 @@ export function mountRoute(
     await next();
   });
   const honoPath = contract.path.replace(/\{(\w+)\}/g, ':$1');
+  const limitBody = limitBodySize(contract.upload, contract.maxBodyBytes);
 
-  app.on(contract.method, honoPath, authorize, limitBodySize(contract.upload), async c => {
+  app.on(contract.method, honoPath, authorize, limitBody, async c => {
     const request = await parseRequest(c, contract);
     if (contract.upload && request.file && request.file.size > contract.upload.maxBytes) {
       throw new RequestError(contract.upload.tooLargeCode);

@@ -1,11 +1,14 @@
 import { RequestError } from '@gareichi/core/errors/requestError';
-import { MAX_PHOTO_MEGAPIXELS, PHOTO_LONG_EDGE_PX } from '@gareichi/core/media/photoLimits';
+import {
+  MAX_PHOTO_MEGAPIXELS,
+  PHOTO_LONG_EDGE_PX,
+  PHOTO_MIME_TYPES,
+} from '@gareichi/core/media/photoLimits';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { PhotoVariant } from './photoUrls';
 
-const ACCEPTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const THUMBNAIL_EDGE_PX = 480;
 const THUMBHASH_EDGE_PX = 32;
 
@@ -23,7 +26,7 @@ function rejectCorruptPhoto(): never {
 /** Reads only the file's header, so an oversized photo is rejected before it is decoded. */
 async function assertAcceptablePhoto(bytes: Uint8Array): Promise<void> {
   const fileType = await fileTypeFromBuffer(bytes).catch(rejectCorruptPhoto);
-  if (!fileType || !ACCEPTED_MIME_TYPES.includes(fileType.mime)) {
+  if (!fileType || !PHOTO_MIME_TYPES.includes(fileType.mime)) {
     throw new RequestError('photo_unsupported');
   }
   const { width, height } = await sharp(bytes, { limitInputPixels: false })

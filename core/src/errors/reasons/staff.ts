@@ -1,0 +1,14 @@
+import type { ReasonTable } from '../reasonDefinition';
+
+export const staffReasons = {
+  cannot_suspend_self: {
+    status: 409,
+    ja: '自分のアカウントは利用停止にできません',
+    en: 'You cannot suspend your own account',
+  },
+  suspension_unchanged: {
+    status: 409,
+    ja: 'この会員の利用状態はすでに変更されています',
+    en: "This member's status has already been changed",
+  },
+} as const satisfies ReasonTable;
