@@ -46,7 +46,9 @@ const HANDLERS_WITHOUT_CONTRACT = [
   'GET /media/{id}/full.jpg',
   'GET /media/{id}/thumbnail.jpg',
   'GET /openapi.json',
+  'GET /payments/return',
   'GET /shops/{id}',
+  'POST /payments/webhook',
 ];
 
 const openApiDocumentSchema = z.object({

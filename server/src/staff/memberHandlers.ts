@@ -10,6 +10,7 @@ import { buildKeywordCondition } from '../database/keywordCondition';
 import { fetchPage, mapPage } from '../database/pagination';
 import { implementRoute } from '../http/implementRoute';
 import { notifyUser } from '../notifications/notifyUser';
+import { cancelUnpaidPurchases } from '../orders/memberOrders';
 import { traderProfiles } from '../traders/tables';
 import { logStaffAction } from './logStaffAction';
 
@@ -72,6 +73,7 @@ export const memberHandlers = [
     }
     await context.db.transaction(async tx => {
       await setSuspended(tx, params.id, true);
+      await cancelUnpaidPurchases(context, tx, params.id);
       await logStaffAction(context, tx, {
         ...body,
         staffId: caller.id,

@@ -19,7 +19,7 @@ export const removeListingHandler = implementRoute(
       await notifyUser(context, tx, {
         userId: listing.sellerId,
         kind: 'account',
-        title: { ja: '運営が商品を削除しました', en: 'Staff removed your listing' },
+        title: { ja: '事務局が商品を削除しました', en: 'Staff removed your listing' },
         body: {
           ja: `「${listing.name}」を削除しました。理由：${reason}`,
           en: `“${listing.name}” was removed. Reason: ${reason}`,
