@@ -411,6 +411,41 @@ CREATE TABLE "staff_actions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imported_rows" (
+	"seller_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"listing_id" uuid NOT NULL,
+	CONSTRAINT "imported_rows_seller_id_fingerprint_pk" PRIMARY KEY("seller_id","fingerprint")
+);
+--> statement-breakpoint
+CREATE TABLE "trader_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "trader_documents_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"owner_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"content_type" text NOT NULL,
+	"is_submitted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trader_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "trader_profiles_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"business_name" text NOT NULL,
+	"representative_name" text NOT NULL,
+	"registration_no" text NOT NULL,
+	"license_prefecture" text,
+	"postal_code" text NOT NULL,
+	"prefecture" text NOT NULL,
+	"line1" text NOT NULL,
+	"line2" text,
+	"phone" text NOT NULL,
+	"return_policy" text NOT NULL,
+	"rejection_reason" text,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -453,6 +488,10 @@ ALTER TABLE "payouts" ADD CONSTRAINT "payouts_batch_id_payout_batches_id_fk" FOR
 ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_rows" ADD CONSTRAINT "imported_rows_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_rows" ADD CONSTRAINT "imported_rows_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trader_documents" ADD CONSTRAINT "trader_documents_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trader_profiles" ADD CONSTRAINT "trader_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_index" ON "addresses" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_sequence_index" ON "users" USING btree ("sequence");--> statement-breakpoint
@@ -497,4 +536,7 @@ CREATE INDEX "saved_searches_anchor_index" ON "saved_searches" USING gin ("ancho
 CREATE INDEX "search_documents_newest_index" ON "search_documents" USING btree ("published_at_ms","sequence");--> statement-breakpoint
 CREATE INDEX "search_documents_price_index" ON "search_documents" USING btree ("price","sequence");--> statement-breakpoint
 CREATE INDEX "search_documents_tokens_index" ON "search_documents" USING gin ("tokens") WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "staff_actions_sequence_index" ON "staff_actions" USING btree ("sequence");
+CREATE INDEX "staff_actions_sequence_index" ON "staff_actions" USING btree ("sequence");--> statement-breakpoint
+CREATE INDEX "imported_rows_listing_index" ON "imported_rows" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "trader_documents_owner_index" ON "trader_documents" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "trader_profiles_sequence_index" ON "trader_profiles" USING btree ("sequence");
