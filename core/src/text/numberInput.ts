@@ -19,3 +19,8 @@ export function parseYenInput(text: string): number | null {
 export function normalizeDigitInput(text: string): string {
   return text.normalize('NFKC').replace(DIGIT_SEPARATOR_PATTERN, '');
 }
+
+/** Returns only the digits of `text`, in half-width. */
+export function extractDigits(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '');
+}

@@ -1,8 +1,18 @@
 import { listingTranslations } from '../components/listing/listingTranslations';
 import { bankTranslations } from '@gareichi/core/bank/bankTranslations';
+import { addressTranslations } from '../screens/addresses/addressTranslations';
+import { authTranslations } from '../screens/auth/authTranslations';
+import { blockTranslations } from '../screens/blocks/blockTranslations';
+import { profileTranslations } from '../screens/profile/profileTranslations';
+import { settingsTranslations } from '../screens/settings/settingsTranslations';
 import { commonTranslations } from './commonTranslations';
 
 export const NAMESPACES = {
+  addresses: addressTranslations,
+  auth: authTranslations,
+  blocks: blockTranslations,
+  profile: profileTranslations,
+  settings: settingsTranslations,
   bank: bankTranslations,
   common: commonTranslations,
   listing: listingTranslations,

@@ -6,6 +6,7 @@ import { useTheme } from '../theme/theme';
 import { createLinkingOptions } from './linking';
 import { toNavigationTheme } from './navigationTheme';
 import { RootStack } from './RootStack';
+import { useMailLanguageSync } from './useMailLanguageSync';
 import { usePushMessages } from './usePushMessages';
 
 export function AppNavigator(): ReactElement {
@@ -14,6 +15,7 @@ export function AppNavigator(): ReactElement {
   const linking = useMemo(() => createLinkingOptions(ui.linkConfig), [ui]);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   usePushMessages();
+  useMailLanguageSync();
 
   return (
     <NavigationContainer

@@ -1,8 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useServices } from '../hooks/useServices';
+import { AddressFormScreen } from '../screens/addresses/AddressFormScreen';
+import { AddressesScreen } from '../screens/addresses/AddressesScreen';
+import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { BlockedMembersScreen } from '../screens/blocks/BlockedMembersScreen';
+import { CompleteProfileScreen } from '../screens/profile/CompleteProfileScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { EmailScreen } from '../screens/settings/EmailScreen';
+import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { InAppBrowserScreen } from '../screens/inAppBrowser/InAppBrowserScreen';
 import { useTheme } from '../theme/theme';
+import { renderMemberLayout } from './memberLayout';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -27,6 +39,33 @@ export function RootStack(): ReactElement {
         {/* Proceeds */}
 
         {/* Account */}
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+        <Stack.Screen
+          name="CompleteProfile"
+          component={CompleteProfileScreen}
+          layout={renderMemberLayout}
+        />
+        <Stack.Screen name="Profile" component={ProfileScreen} layout={renderMemberLayout} />
+        <Stack.Screen name="Addresses" component={AddressesScreen} layout={renderMemberLayout} />
+        <Stack.Screen
+          name="AddressForm"
+          component={AddressFormScreen}
+          layout={renderMemberLayout}
+        />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Email" component={EmailScreen} layout={renderMemberLayout} />
+        <Stack.Screen
+          name="PasswordChange"
+          component={PasswordChangeScreen}
+          layout={renderMemberLayout}
+        />
+        <Stack.Screen
+          name="BlockedMembers"
+          component={BlockedMembersScreen}
+          layout={renderMemberLayout}
+        />
 
         {/* Shared */}
         <Stack.Screen name="InAppBrowser" component={InAppBrowserScreen} />

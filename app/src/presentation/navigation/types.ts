@@ -27,8 +27,14 @@ export type RootStackParamList = {
 
   SignIn: undefined;
   SignUp: undefined;
+  PasswordReset: { email?: string } | undefined;
+  CompleteProfile: undefined;
   Profile: undefined;
   Settings: undefined;
+  /** With `codeSentTo`, the screen starts at code entry for that address. */
+  Email: { codeSentTo?: string } | undefined;
+  PasswordChange: undefined;
+  BlockedMembers: undefined;
 
   Addresses: undefined;
   AddressForm: { addressId?: string } | undefined;

@@ -1,10 +1,8 @@
-import { profileRoutes } from '@gareichi/core/api/profileRoutes';
 import {
   resolveLanguage,
   type LanguageSetting,
   type ThemeSetting,
 } from '../../domain/settings/settings';
-import { selectUserId } from './sessionSlice';
 import { settingsChanged } from './settingsSlice';
 import type { AppThunk } from './store';
 
@@ -16,16 +14,12 @@ export function changeTheme(setting: ThemeSetting): AppThunk {
 }
 
 export function changeLanguage(setting: LanguageSetting): AppThunk {
-  return (dispatch, getState, { api, deviceLocale, i18n, queryClient, saveSettings }) => {
+  return (dispatch, getState, { deviceLocale, i18n, queryClient, saveSettings }) => {
     const language = resolveLanguage(setting, deviceLocale);
     dispatch(settingsChanged({ language: setting }));
     void saveSettings(getState().settings);
     void i18n.changeLanguage(language);
     // Responses such as notifications are written in the language of the request.
     void queryClient.invalidateQueries();
-    if (selectUserId(getState()) !== null) {
-      // If this fails, only the member's mail stays in the previous language.
-      api.call(profileRoutes.updateMe, { body: { language } }).catch(() => null);
-    }
   };
 }

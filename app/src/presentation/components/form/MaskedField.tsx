@@ -1,3 +1,4 @@
+import { extractDigits } from '@gareichi/core/text/numberInput';
 import type { ReactElement } from 'react';
 import { formatWithMask, type Mask } from 'react-native-mask-input';
 import { TextField, type TextFieldProps } from './TextField';
@@ -27,7 +28,7 @@ export function MaskedField({
       keyboardType="number-pad"
       {...fieldProps}
       value={masked}
-      onChangeText={text => onChangeText(text.normalize('NFKC').replace(/\D/g, ''))}
+      onChangeText={text => onChangeText(extractDigits(text))}
     />
   );
 }

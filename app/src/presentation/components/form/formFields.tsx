@@ -7,7 +7,7 @@ import { MaskedField, type MaskedFieldProps } from './MaskedField';
 import type { ChoiceFieldProps } from './option';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormBinding<Values extends FieldValues, Output> {
+export interface FormBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

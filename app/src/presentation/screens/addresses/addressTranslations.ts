@@ -1,0 +1,68 @@
+import { defineTranslations } from '../../i18n/defineTranslations';
+
+export const addressTranslations = defineTranslations({
+  ja: {
+    title: 'お届け先',
+    add: 'お届け先を追加',
+    edit: 'お届け先の編集',
+    editAddressOf: '{{name}}の住所を編集',
+    deleteAddressOf: '{{name}}の住所を削除',
+    emptyTitle: 'お届け先はまだありません',
+    emptyHint: '先に登録しておくと、すぐに購入できます。',
+    deleteTitle: 'このお届け先を削除しますか？',
+    deleteMessage: '進行中の取引のお届け先は変わりません。',
+    privacyNote: 'お届け先は、お支払いの完了後に出品者だけに表示されます。',
+    fields: {
+      name: 'お名前',
+      postalCode: '郵便番号',
+      prefecture: '都道府県',
+      line1: '市区町村・番地',
+      line2: '建物名・部屋番号',
+      phone: '電話番号',
+    },
+    hints: {
+      postalCode: '入力すると、住所を自動で補います',
+      unknownPostalCode: 'この郵便番号の住所は見つかりませんでした。番号をご確認ください',
+      line1: '番地まで入力してください',
+      phone: '配送業者からの連絡に使われます',
+    },
+    missingNumber: {
+      title: '番地が入力されていません',
+      message: '番地がないと、商品が届かないことがあります。',
+      confirm: 'このまま保存',
+      cancel: '番地を入力',
+    },
+  },
+  en: {
+    title: 'Addresses',
+    add: 'Add an address',
+    edit: 'Edit address',
+    editAddressOf: 'Edit the address of {{name}}',
+    deleteAddressOf: 'Delete the address of {{name}}',
+    emptyTitle: 'No addresses yet',
+    emptyHint: 'Add one now, and buying takes only a moment.',
+    deleteTitle: 'Delete this address?',
+    deleteMessage: 'Orders in progress still go to it.',
+    privacyNote: 'Only the seller sees your address, and only once you have paid.',
+    fields: {
+      name: 'Full name',
+      postalCode: 'Postal code',
+      prefecture: 'Prefecture',
+      line1: 'City and street',
+      line2: 'Building and room',
+      phone: 'Phone number',
+    },
+    hints: {
+      postalCode: 'We fill in the start of the address from it',
+      unknownPostalCode: 'We found no address for this code. Please check it',
+      line1: 'Include the block and house number',
+      phone: 'The carrier may call this number',
+    },
+    missingNumber: {
+      title: 'The house number is missing',
+      message: 'Without it, a parcel may not reach you.',
+      confirm: 'Save anyway',
+      cancel: 'Add the number',
+    },
+  },
+});
