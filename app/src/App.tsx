@@ -10,6 +10,7 @@ import { ToastProvider } from './presentation/components/feedback/ToastProvider'
 import { Splash } from './presentation/components/layout/Splash';
 import type { AppEnvironment } from './presentation/context/appEnvironment';
 import { ServicesContext } from './presentation/context/appServices';
+import { DraftServiceContext } from './presentation/hooks/useDraftService';
 import { AppNavigator } from './presentation/navigation/AppNavigator';
 import { ThemeProvider } from './presentation/theme/ThemeProvider';
 import { startApp, type AppRuntime } from './startApp';
@@ -34,7 +35,7 @@ export function createApp(environment: AppEnvironment): ComponentType {
   };
 }
 
-function StartedApp({ services, store }: AppRuntime): ReactElement {
+function StartedApp({ services, store, draftService }: AppRuntime): ReactElement {
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
@@ -44,7 +45,9 @@ function StartedApp({ services, store }: AppRuntime): ReactElement {
               <AppErrorBoundary>
                 <ToastProvider>
                   <ConfirmProvider>
-                    <AppNavigator />
+                    <DraftServiceContext value={draftService}>
+                      <AppNavigator />
+                    </DraftServiceContext>
                   </ConfirmProvider>
                 </ToastProvider>
               </AppErrorBoundary>

@@ -7,6 +7,7 @@ import { createQueryClient } from './data/cache/createQueryClient';
 import { persistQueryCache } from './data/cache/persistQueryCache';
 import { openSessionStore } from './data/storage/keychainSessionStore';
 import { readSettings, writeSettings } from './data/storage/settingsStorage';
+import type { DraftService } from './domain/drafts/draftService';
 import { resolveLanguage } from './domain/settings/settings';
 import { toError } from './domain/toError';
 import type { AppEnvironment } from './presentation/context/appEnvironment';
@@ -16,10 +17,12 @@ import { expireSession } from './presentation/redux/sessionThunks';
 import { selectLanguageSetting } from './presentation/redux/settingsSlice';
 import { createAppStore, type AppStore } from './presentation/redux/store';
 import { startDictionarySync } from './startDictionarySync';
+import { startDraftService } from './startDraftService';
 
 export interface AppRuntime {
   services: AppServices;
   store: AppStore;
+  draftService: DraftService;
 }
 
 /** Restores what the device has stored and connects the data layer to the Redux store. */
@@ -66,5 +69,5 @@ export async function startApp(environment: AppEnvironment): Promise<AppRuntime>
   });
 
   startDictionarySync(services, store);
-  return { services, store };
+  return { services, store, draftService: await startDraftService(services, store) };
 }

@@ -18,6 +18,7 @@ import { ratingRoutes } from './ratingRoutes';
 import type { RouteContract } from './routeContract';
 import { reportRoutes } from './reportRoutes';
 import { searchRoutes } from './searchRoutes';
+import { sellRoutes } from './sellRoutes';
 import { staffOrderRoutes } from './staffOrderRoutes';
 import { sellerRoutes } from './sellerRoutes';
 import { staffRoutes } from './staffRoutes';
@@ -43,6 +44,7 @@ export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(profileRoutes),
   ...Object.values(ratingRoutes),
   ...Object.values(searchRoutes),
+  ...Object.values(sellRoutes),
   ...Object.values(staffOrderRoutes),
   ...Object.values(reportRoutes),
   ...Object.values(searchRoutes),

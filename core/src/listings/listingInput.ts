@@ -27,6 +27,7 @@ import {
   MIN_MODEL_YEAR,
   MIN_PRICE,
   PHOTO_LIMIT_TEXT,
+  PHOTO_REQUIRED_TEXT,
 } from './listingRules';
 
 function parseYearInput(text: string): number | null {
@@ -101,6 +102,6 @@ export const listingInputSchema = listingFieldsSchema
   })
   .refine(({ status, photoIds }) => status === 'draft' || photoIds.length > 0, {
     path: ['photoIds'],
-    ...withMessage({ ja: '写真を1枚以上追加してください', en: 'Add at least one photo' }),
+    ...withMessage(PHOTO_REQUIRED_TEXT),
   });
 export type ListingInput = z.output<typeof listingInputSchema>;

@@ -14,6 +14,10 @@ export const PHOTO_LIMIT_TEXT = {
   ja: `写真は${MAX_PHOTO_COUNT}枚までです`,
   en: `Up to ${MAX_PHOTO_COUNT} photos`,
 };
+export const PHOTO_REQUIRED_TEXT = {
+  ja: '写真を1枚以上追加してください',
+  en: 'Add at least one photo',
+};
 
 /** The statuses in which anyone may see a listing. */
 export const PUBLIC_LISTING_STATUSES: ListingStatus[] = ['on_sale', 'reserved', 'sold'];

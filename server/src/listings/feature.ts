@@ -4,12 +4,14 @@ import { likeHandlers } from './likeHandlers';
 import { listingHandlers } from './listingHandlers';
 import { reportHandlers } from './reportHandlers';
 import { sellerHandlers } from './sellerHandlers';
+import { sellHandlers } from './sellHandlers';
 
 export const listingsFeature: Feature = {
   routes: [
     ...commentHandlers,
     ...likeHandlers,
     ...listingHandlers,
+    ...sellHandlers,
     ...reportHandlers,
     ...sellerHandlers,
   ],

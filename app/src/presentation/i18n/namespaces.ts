@@ -5,6 +5,7 @@ import { authTranslations } from '../screens/auth/authTranslations';
 import { blockTranslations } from '../screens/blocks/blockTranslations';
 import { profileTranslations } from '../screens/profile/profileTranslations';
 import { settingsTranslations } from '../screens/settings/settingsTranslations';
+import { sellTranslations } from '../screens/sell/sellTranslations';
 import { commonTranslations } from './commonTranslations';
 
 export const NAMESPACES = {
@@ -16,6 +17,7 @@ export const NAMESPACES = {
   bank: bankTranslations,
   common: commonTranslations,
   listing: listingTranslations,
+  sell: sellTranslations,
 };
 
 type Namespaces = typeof NAMESPACES;

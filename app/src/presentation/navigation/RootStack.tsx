@@ -13,6 +13,7 @@ import { EmailScreen } from '../screens/settings/EmailScreen';
 import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { InAppBrowserScreen } from '../screens/inAppBrowser/InAppBrowserScreen';
+import { SellScreen } from '../screens/sell/SellScreen';
 import { useTheme } from '../theme/theme';
 import { renderMemberLayout } from './memberLayout';
 import { TabNavigator } from './TabNavigator';
@@ -33,6 +34,12 @@ export function RootStack(): ReactElement {
         {/* Browsing */}
 
         {/* Selling */}
+        <Stack.Screen
+          name="Sell"
+          component={SellScreen}
+          layout={renderMemberLayout}
+          options={{ animation: 'slide_from_bottom' }}
+        />
 
         {/* Buying */}
 

@@ -4,6 +4,10 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { MyPageScreen } from '../screens/myPage/MyPageScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import {
+  useInterruptedDraftRedirect,
+  usePublishAnnouncements,
+} from '../screens/sell/useDraftEvents';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 import { useExpiredSessionRedirect } from './useExpiredSessionRedirect';
@@ -12,6 +16,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   useExpiredSessionRedirect();
+  useInterruptedDraftRedirect();
+  usePublishAnnouncements();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>

@@ -6,12 +6,20 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { draftActivitySlice } from '../../domain/drafts/draftActivitySlice';
+import { draftsSlice } from '../../domain/drafts/draftsSlice';
 import type { AppServices } from '../context/appServices';
 import { dictionarySlice } from './dictionarySlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(dictionarySlice, sessionSlice, settingsSlice);
+const rootReducer = combineSlices(
+  dictionarySlice,
+  draftActivitySlice,
+  draftsSlice,
+  sessionSlice,
+  settingsSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;

@@ -1,0 +1,94 @@
+import { listingFieldsSchema } from '@gareichi/core/listings/listingInput';
+import { createParseOptions, toFieldErrors } from '@gareichi/core/validation/fieldErrors';
+import { useState, type Ref } from 'react';
+import type { Draft, DraftFieldName, DraftFields } from '../../../../domain/drafts/draft';
+import type { FieldHandle } from '../../../components/form/FieldFrame';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { useEditDraft } from '../draftHooks';
+
+/** The fields that can be invalid, from the top of the screen. */
+const FIELD_ORDER: DraftFieldName[] = [
+  'name',
+  'categoryId',
+  'bikeMaker',
+  'bikeModel',
+  'yearFrom',
+  'yearTo',
+  'partNumber',
+  'condition',
+  'price',
+  'description',
+  'shipFrom',
+];
+/** A number is invalid for most of the time it takes to type, so its error waits for blur. */
+const NUMERIC_FIELDS: DraftFieldName[] = ['yearFrom', 'yearTo', 'price'];
+
+type TextFieldName = 'name' | 'yearFrom' | 'yearTo' | 'partNumber' | 'price' | 'description';
+
+interface FieldBinding {
+  ref: Ref<FieldHandle>;
+  error: string | undefined;
+}
+
+interface TextFieldBinding extends FieldBinding {
+  value: string;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
+}
+
+export interface DraftForm {
+  fields: DraftFields;
+  setFields: (fields: Partial<DraftFields>) => void;
+  bindField: (name: DraftFieldName) => FieldBinding;
+  bindTextField: (name: TextFieldName) => TextFieldBinding;
+  /** Returns whether every field is valid. If not, shows each error and scrolls to the first. */
+  validateFields: () => boolean;
+}
+
+/** Binds inputs directly to `draft`, so that the stored draft is the only copy of their values. */
+export function useDraftForm({ id, fields }: Draft): DraftForm {
+  const language = useLanguage();
+  const editDraft = useEditDraft(id);
+  const [fieldHandles] = useState(() => new Map<DraftFieldName, FieldHandle | null>());
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [activeFieldName, setActiveFieldName] = useState<DraftFieldName | null>(null);
+  const { error } = listingFieldsSchema.safeParse(fields, createParseOptions(language));
+  const errors = error ? toFieldErrors(error) : {};
+
+  function setFields(changedFields: Partial<DraftFields>): void {
+    editDraft({ type: 'setFields', fields: changedFields });
+  }
+
+  function bindField(name: DraftFieldName): FieldBinding {
+    const isPartialNumber = name === activeFieldName && NUMERIC_FIELDS.includes(name);
+    const showsError = !isPartialNumber && (wasSubmitted || Boolean(fields[name]));
+    return {
+      ref: handle => void fieldHandles.set(name, handle),
+      error: showsError ? errors[name] : undefined,
+    };
+  }
+
+  function bindTextField(name: TextFieldName): TextFieldBinding {
+    return {
+      ...bindField(name),
+      value: fields[name],
+      onChangeText(text) {
+        setActiveFieldName(name);
+        setFields({ [name]: text });
+      },
+      onBlur: () => setActiveFieldName(null),
+    };
+  }
+
+  function validateFields(): boolean {
+    setWasSubmitted(true);
+    setActiveFieldName(null);
+    const firstInvalidName = FIELD_ORDER.find(name => name in errors);
+    if (firstInvalidName) {
+      fieldHandles.get(firstInvalidName)?.focus();
+    }
+    return error === undefined;
+  }
+
+  return { fields, setFields, bindField, bindTextField, validateFields };
+}

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const LONG_PRESS_MS = 250;
+const DRAGGED_SCALE = 1.08;
+const TIMING_CONFIG = { duration: 180 };
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+interface DraggableCellProps {
+  size: number;
+  /** Where a drag of this cell starts. */
+  origin: Point;
+  /** Where the cell rests, which differs from `origin` while it makes room for a dragged cell. */
+  position: Point;
+  onDrag: (position: Point) => void;
+  /** `position` is `null` if the system cancelled the drag. */
+  onDrop: (position: Point | null) => void;
+  children: ReactNode;
+}
+
+/** An absolutely positioned square that follows the finger after a long press. */
+export function DraggableCell({
+  size,
+  origin,
+  position,
+  onDrag,
+  onDrop,
+  children,
+}: DraggableCellProps): ReactElement {
+  const dragPosition = useSharedValue<Point | null>(null);
+  const { x, y } = position;
+
+  const gesture = usePanGesture({
+    activateAfterLongPress: LONG_PRESS_MS,
+    onActivate: () => {
+      dragPosition.set(origin);
+      scheduleOnRN(onDrag, origin);
+    },
+    onUpdate: event => {
+      const point = { x: origin.x + event.translationX, y: origin.y + event.translationY };
+      dragPosition.set(point);
+      scheduleOnRN(onDrag, point);
+    },
+    onDeactivate: event => {
+      scheduleOnRN(onDrop, event.canceled ? null : dragPosition.get());
+      dragPosition.set(null);
+    },
+  });
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const point = dragPosition.get();
+    return {
+      zIndex: point ? 1 : 0,
+      transform: [
+        { translateX: point ? point.x : withTiming(x, TIMING_CONFIG) },
+        { translateY: point ? point.y : withTiming(y, TIMING_CONFIG) },
+        { scale: withTiming(point ? DRAGGED_SCALE : 1, TIMING_CONFIG) },
+      ],
+    };
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View style={[styles.cell, { width: size, height: size }, animatedStyle]}>
+        {children}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { position: 'absolute' } });

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import type { PhotoView } from '../../../../domain/drafts/draftSelectors';
+import { moveItem } from '../../../../domain/drafts/editDraft';
+import { spacing } from '../../../theme/metrics';
+import { DraggableCell, type Point } from './DraggableCell';
+import { PhotoTile } from './PhotoTile';
+
+const COLUMN_COUNT = 3;
+const CELL_GAP = spacing.sm;
+
+interface PhotoGridProps {
+  photos: PhotoView[];
+  onSelect: (index: number) => void;
+  onDelete: (index: number) => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
+}
+
+export function PhotoGrid({ photos, onSelect, onDelete, onMove }: PhotoGridProps): ReactElement {
+  const { width } = useSafeAreaFrame();
+  const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
+  const [targetIndex, setTargetIndex] = useState(0);
+  const cellPitch = (width - 2 * spacing.gutter + CELL_GAP) / COLUMN_COUNT;
+  const rowCount = Math.ceil(photos.length / COLUMN_COUNT);
+  const displayedPhotos =
+    draggedIndex === null ? photos : moveItem(photos, draggedIndex, targetIndex);
+
+  function getCellPosition(index: number): Point {
+    return {
+      x: (index % COLUMN_COUNT) * cellPitch,
+      y: Math.floor(index / COLUMN_COUNT) * cellPitch,
+    };
+  }
+
+  function findNearestIndex({ x, y }: Point): number {
+    const column = clamp(Math.round(x / cellPitch), 0, COLUMN_COUNT - 1);
+    const row = clamp(Math.round(y / cellPitch), 0, rowCount - 1);
+    return Math.min(row * COLUMN_COUNT + column, photos.length - 1);
+  }
+
+  function handleDrag(index: number, position: Point): void {
+    setDraggedIndex(index);
+    setTargetIndex(findNearestIndex(position));
+  }
+
+  function handleDrop(index: number, position: Point | null): void {
+    setDraggedIndex(null);
+    const toIndex = position === null ? index : findNearestIndex(position);
+    if (toIndex !== index) {
+      onMove(index, toIndex);
+    }
+  }
+
+  return (
+    <View style={{ height: rowCount * cellPitch - CELL_GAP }}>
+      {photos.map((photo, index) => (
+        <DraggableCell
+          key={photo.id}
+          size={cellPitch - CELL_GAP}
+          origin={getCellPosition(index)}
+          position={getCellPosition(displayedPhotos.indexOf(photo))}
+          onDrag={position => handleDrag(index, position)}
+          onDrop={position => handleDrop(index, position)}
+        >
+          <View style={[StyleSheet.absoluteFill, index === draggedIndex && styles.dragged]}>
+            <PhotoTile
+              photo={photo}
+              index={displayedPhotos.indexOf(photo)}
+              photoCount={photos.length}
+              onPress={() => onSelect(index)}
+              onDelete={() => onDelete(index)}
+            />
+          </View>
+        </DraggableCell>
+      ))}
+    </View>
+  );
+}
+
+// Releasing a dragged tile must not also press it.
+const styles = StyleSheet.create({ dragged: { pointerEvents: 'none' } });
