@@ -1,10 +1,8 @@
-import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js';
+// The default metadata checks lengths only, and accepts a mobile number that lacks a digit.
+import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { normalizeDigitInput } from '../text/numberInput';
 import { withMessage } from '../validation/fieldErrors';
-
-// 060, 070, 080 and 090, without the leading zero. 0800 is toll-free.
-const MOBILE_NUMBER_PATTERN = /^[6-9]0[1-9]\d{7}$/;
 
 function parseJapanPhoneNumber(text: string): PhoneNumber | null {
   const phoneNumber = parsePhoneNumberFromString(normalizeDigitInput(text), {
@@ -35,7 +33,7 @@ export const contactPhoneSchema = z.string().transform((text, context) => {
 /** A Japanese mobile number as typed. The output is in E.164 format. */
 export const mobilePhoneSchema = z.string().transform((text, context): string => {
   const phoneNumber = parseJapanPhoneNumber(text);
-  if (!phoneNumber || !MOBILE_NUMBER_PATTERN.test(phoneNumber.nationalNumber)) {
+  if (phoneNumber?.getType() !== 'MOBILE') {
     context.addIssue({
       code: 'custom',
       // A union reports the issues of its one option that did not abort.
