@@ -20,6 +20,7 @@ export const BROWSER_LINK_CONFIG: LinkConfig = {
     Purchase: 'listings/:listingId/purchase',
     PaymentCode: 'orders/:orderId/payment-code',
     TransactionRoom: 'orders/:orderId',
+    RefundAccount: 'orders/:orderId/refund-account',
     Proceeds: 'proceeds',
     BankAccount: 'bank-account',
     SignIn: 'sign-in',

@@ -76,6 +76,7 @@ export const orderSchema = orderSummarySchema.extend({
   institutionCode: paymentInstructionSchema,
   instructionsUrl: paymentInstructionSchema,
   timeline: z.array(orderEventSchema),
+  messageCount: z.number(),
   /** Empty for the seller. */
   refunds: z.array(refundSchema),
 });

@@ -14,7 +14,7 @@ import {
   MAX_MESSAGE_LENGTH,
   MAX_RATING_COMMENT_LENGTH,
 } from './orderRules';
-import { PAY_AT_OPTIONS, type PayAt } from './paymentOptions';
+import { PAY_AT_OPTIONS } from './paymentOptions';
 import { trackingNoSchema } from './tracking';
 
 const MAX_KANA_NAME_LENGTH = 20;
@@ -30,30 +30,31 @@ const kanaNameSchema = createRequiredTextSchema(MAX_KANA_NAME_LENGTH)
 export const payerSchema = z
   .object({ email: emailSchema, familyNameKana: kanaNameSchema, givenNameKana: kanaNameSchema })
   .partial();
-export type Payer = z.output<typeof payerSchema>;
 
-/** Returns the `payer` fields that the processor needs for `payAt` and the account lacks. */
-export function getRequiredPayerFields(payAt: PayAt, accountEmail: string | null): (keyof Payer)[] {
-  return [
-    ...(accountEmail === null ? (['email'] as const) : []),
-    ...(payAt === 'atm' ? (['familyNameKana', 'givenNameKana'] as const) : []),
-  ];
-}
+const cardChoiceSchema = z.object({ paymentMethod: z.literal('card') });
+const cashChoiceSchema = z.object({
+  paymentMethod: z.literal('konbini'),
+  payAt: z.enum(PAY_AT_OPTIONS),
+  /** `email` if the account has none, and both names for an ATM. */
+  payer: payerSchema.default({}),
+});
 
-const purchaseSchema = z.object({
+export const paymentChoiceSchema = z.discriminatedUnion('paymentMethod', [
+  cardChoiceSchema,
+  cashChoiceSchema,
+]);
+export type PaymentChoice = z.output<typeof paymentChoiceSchema>;
+
+const purchaseShape = {
   listingId: idSchema,
   addressId: idSchema,
   /** The price that the buyer saw. */
   expectedPrice: z.int().optional(),
-});
+};
 
 export const orderInputSchema = z.discriminatedUnion('paymentMethod', [
-  purchaseSchema.extend({ paymentMethod: z.literal('card') }),
-  purchaseSchema.extend({
-    paymentMethod: z.literal('konbini'),
-    payAt: z.enum(PAY_AT_OPTIONS),
-    payer: payerSchema.default({}),
-  }),
+  cardChoiceSchema.extend(purchaseShape),
+  cashChoiceSchema.extend(purchaseShape),
 ]);
 export type OrderInput = z.output<typeof orderInputSchema>;
 

@@ -18,7 +18,7 @@ import { needsBankAccount } from '../payments/refunds';
 import { findOpenAttempt } from '../payments/syncPayment';
 import { type RefundRow, refunds } from '../payments/tables';
 import { getOrderTotal } from './orderTotal';
-import { orderEvents, type OrderRow, orders } from './tables';
+import { messages, orderEvents, type OrderRow, orders } from './tables';
 import { getOrderRole } from './transitionOrder';
 
 const ACTIONS_DENIED_WHILE_SUSPENDED: OrderAction[] = ['pay', 'message'];
@@ -126,6 +126,7 @@ export async function readOrder(
     timeline: (await readTimeline(db, orderId)).filter(
       event => role === 'buyer' || event.type !== 'payment_refused',
     ),
+    messageCount: await db.$count(messages, eq(messages.orderId, orderId)),
     refunds: role === 'buyer' ? await readRefunds(db, orderId) : [],
   };
 }

@@ -6,6 +6,10 @@ import { blockTranslations } from '../screens/blocks/blockTranslations';
 import { profileTranslations } from '../screens/profile/profileTranslations';
 import { settingsTranslations } from '../screens/settings/settingsTranslations';
 import { sellTranslations } from '../screens/sell/sellTranslations';
+import { notificationTranslations } from '../screens/notifications/notificationTranslations';
+import { orderTranslations } from '../screens/orders/orderTranslations';
+import { paymentCodeTranslations } from '../screens/orders/paymentCodeTranslations';
+import { purchaseTranslations } from '../screens/purchase/purchaseTranslations';
 import { commonTranslations } from './commonTranslations';
 
 export const NAMESPACES = {
@@ -17,6 +21,10 @@ export const NAMESPACES = {
   bank: bankTranslations,
   common: commonTranslations,
   listing: listingTranslations,
+  notifications: notificationTranslations,
+  order: orderTranslations,
+  paymentCode: paymentCodeTranslations,
+  purchase: purchaseTranslations,
   sell: sellTranslations,
 };
 

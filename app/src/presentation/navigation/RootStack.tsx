@@ -13,6 +13,10 @@ import { EmailScreen } from '../screens/settings/EmailScreen';
 import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { InAppBrowserScreen } from '../screens/inAppBrowser/InAppBrowserScreen';
+import { PaymentCodeScreen } from '../screens/orders/PaymentCodeScreen';
+import { RefundAccountScreen } from '../screens/orders/RefundAccountScreen';
+import { TransactionRoomScreen } from '../screens/orders/TransactionRoomScreen';
+import { PurchaseScreen } from '../screens/purchase/PurchaseScreen';
 import { SellScreen } from '../screens/sell/SellScreen';
 import { useTheme } from '../theme/theme';
 import { renderMemberLayout } from './memberLayout';
@@ -42,6 +46,22 @@ export function RootStack(): ReactElement {
         />
 
         {/* Buying */}
+        <Stack.Screen name="Purchase" component={PurchaseScreen} layout={renderMemberLayout} />
+        <Stack.Screen
+          name="PaymentCode"
+          component={PaymentCodeScreen}
+          layout={renderMemberLayout}
+        />
+        <Stack.Screen
+          name="TransactionRoom"
+          component={TransactionRoomScreen}
+          layout={renderMemberLayout}
+        />
+        <Stack.Screen
+          name="RefundAccount"
+          component={RefundAccountScreen}
+          layout={renderMemberLayout}
+        />
 
         {/* Proceeds */}
 

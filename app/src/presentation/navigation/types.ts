@@ -20,7 +20,8 @@ export type RootStackParamList = {
 
   Purchase: { listingId: string };
   PaymentCode: { orderId: string };
-  TransactionRoom: { orderId: string };
+  TransactionRoom: { orderId: string; tab?: 'status' | 'messages' };
+  RefundAccount: { orderId: string };
 
   Proceeds: undefined;
   BankAccount: undefined;

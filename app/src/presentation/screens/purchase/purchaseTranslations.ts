@@ -1,0 +1,78 @@
+import { defineTranslations } from '../../i18n/defineTranslations';
+
+export const purchaseTranslations = defineTranslations({
+  ja: {
+    title: '購入手続き',
+    address: { title: 'お届け先', change: '変更', add: 'お届け先を追加' },
+    method: {
+      title: '支払い方法',
+      cardHint: '購入確定後、決済ページでカード情報を入力します',
+      konbiniHint: '{{dayCount}}日以内に現金でお支払いください',
+      noFee: '手数料なし',
+      payAt: '支払い場所',
+    },
+    payer: {
+      email: 'メールアドレス',
+      emailHint: 'お支払い番号の控えをお送りします',
+      familyNameKana: 'セイ（カナ）',
+      givenNameKana: 'メイ（カナ）',
+    },
+    escrow: '代金は取引が完了するまでガレイチがお預かりします。',
+    review: '購入内容を確認する',
+    confirmation: {
+      title: '最終確認',
+      payBy: '支払い時期',
+      cardTiming: '購入確定後すぐ',
+      konbiniTiming: '{{dayCount}}日以内',
+      shipsIn: '発送の目安',
+      afterPayment: '支払い後{{days}}',
+      terms:
+        '購入確定後は、お客様の都合ではキャンセルできません。支払いから{{dayCount}}日たっても発送されない場合は、キャンセルして全額の返金を受けられます。',
+      traderTerms: '返品条件・事業者情報を見る',
+      submit: '{{total}}で購入を確定する',
+    },
+    offline: 'オフラインの間は購入できません。',
+    soldHint: '代金は請求されていません。ほかの商品を探してみましょう。',
+    findOthers: 'ほかの商品を探す',
+    alreadyBought: 'この商品は購入済みです',
+    alreadyBoughtHint: '取引画面で状況を確認できます。',
+    openOrder: '取引画面へ',
+  },
+  en: {
+    title: 'Purchase',
+    address: { title: 'Ship to', change: 'Change', add: 'Add an address' },
+    method: {
+      title: 'Payment method',
+      cardHint: 'Enter your card on the payment page after you confirm',
+      konbiniHint: 'Pay in cash within {{dayCount}} days',
+      noFee: 'No fee',
+      payAt: 'Where to pay',
+    },
+    payer: {
+      email: 'Email',
+      emailHint: 'A copy of the payment code is sent here',
+      familyNameKana: 'Family name in katakana',
+      givenNameKana: 'Given name in katakana',
+    },
+    escrow: 'Gareichi holds your payment until the order is completed.',
+    review: 'Review order',
+    confirmation: {
+      title: 'Confirm your order',
+      payBy: 'Payment due',
+      cardTiming: 'Right away',
+      konbiniTiming: 'Within {{dayCount}} days',
+      shipsIn: 'Ships',
+      afterPayment: '{{days}} after payment',
+      terms:
+        'You cannot cancel for a change of mind. If the item is not shipped within {{dayCount}} days of payment, you can cancel for a full refund.',
+      traderTerms: 'Return terms and trader details',
+      submit: 'Confirm purchase: {{total}}',
+    },
+    offline: 'You cannot buy while offline.',
+    soldHint: 'You were not charged. There may be a similar item.',
+    findOthers: 'Find similar items',
+    alreadyBought: 'You bought this item',
+    alreadyBoughtHint: 'Open the order to see what happens next.',
+    openOrder: 'Open the order',
+  },
+});
