@@ -15,6 +15,9 @@ export type ImportStatus = PickResult['status'] | 'over_limit';
 
 /** Copies photos from the camera or the library into a draft. */
 export class PhotoImporter {
+  /** Stops a double tap from opening a second picker. */
+  private isPicking = false;
+
   constructor(
     private readonly context: DraftContext,
     private readonly draftStorage: DraftStorage,
@@ -61,9 +64,10 @@ export class PhotoImporter {
     selectionLimit: number,
   ): Promise<PickResult> {
     const { store, device } = this.context;
-    if (store.getState().drafts[draftId]?.isPickerOpen) {
+    if (this.isPicking) {
       return { status: 'cancelled' };
     }
+    this.isPicking = true;
     store.dispatch(draftActions.pickerToggled({ draftId, isPickerOpen: true }));
     try {
       await this.draftStorage.saveChanges();
@@ -71,6 +75,7 @@ export class PhotoImporter {
         ? device.photoPicker.takePhoto()
         : device.photoPicker.pickPhotos(selectionLimit));
     } finally {
+      this.isPicking = false;
       store.dispatch(draftActions.pickerToggled({ draftId, isPickerOpen: false }));
     }
   }
