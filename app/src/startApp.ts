@@ -1,6 +1,7 @@
 import { createApiClient } from '@gareichi/core/client/apiClient';
 import { NetworkError } from '@gareichi/core/client/apiError';
 import axios from 'axios';
+import { createHouseAdSlot } from './data/ads/houseAdSlot';
 import { recheckConnectivity, watchConnectivity } from './data/api/connectivity';
 import { describeFailedCall } from './data/api/describeFailedCall';
 import { createQueryClient } from './data/cache/createQueryClient';
@@ -10,6 +11,7 @@ import { readSettings, writeSettings } from './data/storage/settingsStorage';
 import type { DraftService } from './domain/drafts/draftService';
 import { resolveLanguage } from './domain/settings/settings';
 import { toError } from './domain/toError';
+import { persistRecentSearches } from './persistRecentSearches';
 import type { AppEnvironment } from './presentation/context/appEnvironment';
 import type { AppServices } from './presentation/context/appServices';
 import { createI18n } from './presentation/i18n/createI18n';
@@ -54,6 +56,7 @@ export async function startApp(environment: AppEnvironment): Promise<AppRuntime>
   const services: AppServices = {
     ...environment,
     api,
+    adSlot: createHouseAdSlot(api),
     queryClient,
     sessionStore,
     deviceLocale,
@@ -68,6 +71,7 @@ export async function startApp(environment: AppEnvironment): Promise<AppRuntime>
     settings,
   });
 
+  await persistRecentSearches(services, store);
   startDictionarySync(services, store);
   return { services, store, draftService: await startDraftService(services, store) };
 }

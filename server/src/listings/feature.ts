@@ -5,6 +5,7 @@ import { listingHandlers } from './listingHandlers';
 import { reportHandlers } from './reportHandlers';
 import { sellerHandlers } from './sellerHandlers';
 import { sellHandlers } from './sellHandlers';
+import { mountSharePage } from './sharePage';
 
 export const listingsFeature: Feature = {
   routes: [
@@ -15,4 +16,5 @@ export const listingsFeature: Feature = {
     ...reportHandlers,
     ...sellerHandlers,
   ],
+  mountHandlers: mountSharePage,
 };

@@ -3,12 +3,13 @@ import type { Page, PageQuery } from '@gareichi/core/api/pagination';
 import { SEARCH_SORTS, type SearchQuery, type SearchSort } from '@gareichi/core/api/searchRoutes';
 import { RequestError } from '@gareichi/core/errors/requestError';
 import { PUBLIC_LISTING_STATUSES } from '@gareichi/core/listings/listingRules';
+import { hasCriteria } from '@gareichi/core/search/hasCriteria';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { decodeCursor, encodeCursor } from '../database/pagination';
 import { toListingSummary } from '../listings/listingSummary';
 import { getDictionaryIndex } from './dictionary/currentDictionary';
-import { type CompiledSearch, compileSearch, hasCriteria } from './matching/compileSearch';
+import { type CompiledSearch, compileSearch } from './matching/compileSearch';
 import { matchPriceBands } from './matching/filterTokens';
 import { matchAll } from './matching/tokenQuery';
 import {

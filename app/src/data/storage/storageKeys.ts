@@ -1,1 +1,5 @@
-export const STORAGE_KEYS = { settings: 'settings', queryCache: 'queryCache' } as const;
+export const STORAGE_KEYS = {
+  settings: 'settings',
+  queryCache: 'queryCache',
+  recentSearches: 'recentSearches',
+} as const;

@@ -3,6 +3,14 @@ import { bankTranslations } from '@gareichi/core/bank/bankTranslations';
 import { addressTranslations } from '../screens/addresses/addressTranslations';
 import { authTranslations } from '../screens/auth/authTranslations';
 import { blockTranslations } from '../screens/blocks/blockTranslations';
+import { adTranslations } from '../components/ads/adTranslations';
+import { homeTranslations } from '../screens/home/homeTranslations';
+import { listingDetailTranslations } from '../screens/listingDetail/listingDetailTranslations';
+import { memberTranslations } from '../components/member/memberTranslations';
+import { myPageTranslations } from '../screens/myPage/myPageTranslations';
+import { reportTranslations } from '../screens/report/reportTranslations';
+import { searchTranslations } from '../screens/search/searchTranslations';
+import { sellerTranslations } from '../screens/seller/sellerTranslations';
 import { profileTranslations } from '../screens/profile/profileTranslations';
 import { settingsTranslations } from '../screens/settings/settingsTranslations';
 import { sellTranslations } from '../screens/sell/sellTranslations';
@@ -16,6 +24,14 @@ export const NAMESPACES = {
   addresses: addressTranslations,
   auth: authTranslations,
   blocks: blockTranslations,
+  ads: adTranslations,
+  home: homeTranslations,
+  listingDetail: listingDetailTranslations,
+  member: memberTranslations,
+  myPage: myPageTranslations,
+  report: reportTranslations,
+  search: searchTranslations,
+  seller: sellerTranslations,
   profile: profileTranslations,
   settings: settingsTranslations,
   bank: bankTranslations,

@@ -7,6 +7,10 @@ import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { BlockedMembersScreen } from '../screens/blocks/BlockedMembersScreen';
+import { CommentsScreen } from '../screens/listingDetail/CommentsScreen';
+import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
+import { SellerScreen } from '../screens/seller/SellerScreen';
 import { CompleteProfileScreen } from '../screens/profile/CompleteProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { EmailScreen } from '../screens/settings/EmailScreen';
@@ -36,6 +40,10 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Group screenOptions={ui.pushedScreenOptions}>
         {/* Browsing */}
+        <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+        <Stack.Screen name="Comments" component={CommentsScreen} />
+        <Stack.Screen name="Seller" component={SellerScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} layout={renderMemberLayout} />
 
         {/* Selling */}
         <Stack.Screen

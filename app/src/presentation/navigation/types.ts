@@ -1,11 +1,19 @@
-import type { CategoryId } from '@gareichi/core/listings/listingOptions';
+import type { ReportTarget } from '@gareichi/core/api/reportRoutes';
+import type { SearchQuery } from '@gareichi/core/api/searchRoutes';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+interface SearchParams extends SearchQuery {
+  /** Shows this saved search instead of the query. */
+  savedSearchId?: string;
+  /** Runs once, when the screen comes into view. */
+  initialAction?: 'focusInput' | 'openFilters';
+}
+
 export type TabParamList = {
   Home: undefined;
-  Search: { q?: string; category?: CategoryId; savedSearchId?: string } | undefined;
+  Search: SearchParams | undefined;
   Notifications: undefined;
   MyPage: undefined;
 };
@@ -14,7 +22,9 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   ListingDetail: { listingId: string };
+  Comments: { listingId: string };
   Seller: { userId: string };
+  Report: ReportTarget;
 
   Sell: { draftId?: string; editListingId?: string; copyListingId?: string } | undefined;
 

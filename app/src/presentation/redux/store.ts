@@ -10,6 +10,7 @@ import { draftActivitySlice } from '../../domain/drafts/draftActivitySlice';
 import { draftsSlice } from '../../domain/drafts/draftsSlice';
 import type { AppServices } from '../context/appServices';
 import { dictionarySlice } from './dictionarySlice';
+import { recentSearchesSlice } from './recentSearchesSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
@@ -17,6 +18,7 @@ const rootReducer = combineSlices(
   dictionarySlice,
   draftActivitySlice,
   draftsSlice,
+  recentSearchesSlice,
   sessionSlice,
   settingsSlice,
 );

@@ -22,16 +22,6 @@ function clampPrice(price: number): number {
   return Math.min(Math.max(price, MIN_PRICE - 1), MAX_PRICE + 1);
 }
 
-/** Whether `query` has keywords or a filter that `compileSearch` compiles. */
-export function hasCriteria(query: SearchQuery): boolean {
-  const { q, category, bikeMaker, bikeModel, condition, shippingIncluded } = query;
-  const bounds = [query.yearFrom, query.yearTo, query.priceMin, query.priceMax];
-  return (
-    [q, category, bikeMaker, bikeModel, condition, shippingIncluded].some(Boolean) ||
-    bounds.some(bound => bound !== undefined)
-  );
-}
-
 /** `query` must satisfy `hasCriteria`; otherwise the result matches nothing. */
 export function compileSearch(index: DictionaryIndex, query: SearchQuery): CompiledSearch {
   const priceMin = clampPrice(query.priceMin ?? MIN_PRICE);

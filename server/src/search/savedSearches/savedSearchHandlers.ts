@@ -1,13 +1,13 @@
 import { searchRoutes } from '@gareichi/core/api/searchRoutes';
 import { MAX_SAVED_SEARCH_COUNT } from '@gareichi/core/errors/reasons/search';
 import { RequestError } from '@gareichi/core/errors/requestError';
+import { hasCriteria } from '@gareichi/core/search/hasCriteria';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import { fetchPage } from '../../database/pagination';
 import { getOnlyRow } from '../../database/rows';
 import { implementRoute } from '../../http/implementRoute';
 import { getDictionaryIndex } from '../dictionary/currentDictionary';
-import { hasCriteria } from '../matching/compileSearch';
 import { savedSearches } from '../tables';
 import { compileSavedSearch } from './compileSavedSearches';
 

@@ -13,6 +13,7 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   trailingIcon?: LucideIcon;
   accessibilityLabel?: string;
 }
@@ -23,6 +24,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   icon,
+  isIconFilled,
   trailingIcon,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
@@ -38,7 +40,7 @@ export function Chip({
       style={styles.touchTarget}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        {icon && <Icon icon={icon} size="small" color={color} />}
+        {icon && <Icon icon={icon} size="small" color={color} isFilled={isIconFilled} />}
         <AppText
           variant="chip"
           color={color}

@@ -9,6 +9,7 @@ import { SpringPressable } from './SpringPressable';
 
 const VARIANT_COLORS = {
   plain: { foreground: 'text', background: 'transparent' },
+  muted: { foreground: 'muted', background: 'transparent' },
   tinted: { foreground: 'action', background: 'tint' },
   filled: { foreground: 'onAction', background: 'action' },
   overlay: { foreground: 'onMedia', background: 'scrim' },

@@ -12,6 +12,7 @@ export const useFieldStyles = createStyles(({ colors, spacing, radii, sizes }) =
     borderRadius: radii.field,
     backgroundColor: colors.field,
   },
+  searchBox: { minHeight: 48, borderRadius: radii.round },
   focused: { borderColor: colors.action },
   invalid: { borderColor: colors.danger },
   selected: { borderColor: colors.action, backgroundColor: colors.tint },

@@ -1,0 +1,6 @@
+import { defineTranslations } from '../../i18n/defineTranslations';
+
+export const adTranslations = defineTranslations({
+  ja: { label: '広告' },
+  en: { label: 'Ad' },
+});
