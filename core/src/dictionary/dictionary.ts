@@ -43,6 +43,8 @@ export const termSchema = z.object({
   canonical: z.string(),
   synonyms: z.array(z.string()),
   categoryId: z.enum(CATEGORY_IDS).nullable(),
+  /** A word whose searches also find this term: マフラー for サイレンサー. */
+  broaderTerm: z.string().nullish(),
 });
 export type Term = z.infer<typeof termSchema>;
 

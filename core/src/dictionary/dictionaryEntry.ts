@@ -20,6 +20,8 @@ export const dictionaryEntrySchema = z.object({
   synonyms: z.array(z.string()),
   /** Only for a part, a brand or a general word. */
   categoryId: z.enum(CATEGORY_IDS).nullable(),
+  /** Only for a part, a brand or a general word. */
+  broaderTerm: z.string().nullable(),
   /** Only for a maker or a model. */
   japaneseName: z.string().nullable(),
   /** Only for a model. */
@@ -32,13 +34,13 @@ export type DictionaryEntry = z.infer<typeof dictionaryEntrySchema>;
 export function assembleDictionary(version: number, entries: DictionaryEntry[]): Dictionary {
   const dictionary: Dictionary = { version, makers: [], models: [], terms: [] };
   for (const entry of entries) {
-    const { kind, canonical, synonyms, categoryId, bikeMaker } = entry;
+    const { kind, canonical, synonyms, categoryId, broaderTerm, bikeMaker } = entry;
     const japaneseName = entry.japaneseName ?? canonical;
     const names = { name: canonical, japaneseName, aliases: synonyms };
     if (kind === 'maker') {
       dictionary.makers.push(names);
     } else if (kind !== 'model') {
-      dictionary.terms.push({ kind, canonical, synonyms, categoryId });
+      dictionary.terms.push({ kind, canonical, synonyms, categoryId, broaderTerm });
     } else if (bikeMaker !== null) {
       dictionary.models.push({ maker: bikeMaker, ...names, codes: entry.modelCodes });
     }

@@ -33,6 +33,20 @@ export interface DictionaryIndex {
   trie: TrieNode;
 }
 
+/** Lists the models that `spellings` name (`model`) or give a code of (`code`). */
+export function listModels(spellings: Spelling[], kind: 'model' | 'code'): BikeModel[] {
+  const models = spellings.flatMap(({ meaning }) => (meaning.kind === kind ? meaning.model : []));
+  return [...new Set(models)];
+}
+
+export function listTerms(spellings: Spelling[]): Term[] {
+  return spellings.flatMap(({ meaning }) => (meaning.kind === 'term' ? meaning.term : []));
+}
+
+export function listMakerNames(spellings: Spelling[]): string[] {
+  return spellings.flatMap(({ meaning }) => (meaning.kind === 'maker' ? meaning.maker.name : []));
+}
+
 function createSpellings(texts: string[], meaning: Meaning): Spelling[] {
   return [...new Set(texts)].map(text => {
     const characters = foldCharacters(text);

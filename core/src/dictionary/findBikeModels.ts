@@ -1,6 +1,6 @@
 import { foldCharacters, joinCharacters } from '../text/foldText';
 import type { BikeModel } from './dictionary';
-import type { DictionaryIndex } from './dictionaryIndex';
+import { type DictionaryIndex, listMakerNames } from './dictionaryIndex';
 import { findMentions } from './findMentions';
 
 /** Lists the models with a spelling that equals, then starts with, then contains `foldedText`. */
@@ -26,9 +26,7 @@ export function findBikeModels(index: DictionaryIndex, text: string): BikeModel[
   const characters = foldCharacters(text);
   const mentions = findMentions(index, characters);
   const firstMention = mentions.find(mention => mention.start === 0);
-  const makers = (firstMention?.spellings ?? []).flatMap(({ meaning }) =>
-    meaning.kind === 'maker' ? meaning.maker.name : [],
-  );
+  const makers = listMakerNames(firstMention?.spellings ?? []);
   const models =
     makers.length === 0
       ? matchModels(index, joinCharacters(characters))

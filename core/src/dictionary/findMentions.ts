@@ -154,12 +154,12 @@ function findSiblingModel(
 
 /**
  * Segments `characters` into the non-overlapping dictionary words that cover most of it, so that
- * シールド is never read as シール. Words longer than `maxLength` are not considered.
+ * シールド is never read as シール. Mentions for which `isExcluded` holds are not considered.
  */
 export function findMentions(
   index: DictionaryIndex,
   characters: Characters,
-  maxLength = Infinity,
+  isExcluded?: (mention: Mention) => boolean,
 ): Mention[] {
   // scores[i] is the best score of characters[i..]; choices[i] is the mention that starts it.
   const scores = new Array<number>(characters.length + 1).fill(0);
@@ -168,7 +168,7 @@ export function findMentions(
     let bestScore = scores[start + 1] ?? 0;
     for (const mention of listMentionsAt(index.trie, characters, start)) {
       const score = scoreMention(mention) + (scores[mention.end] ?? 0);
-      if (mention.end - start <= maxLength && score > bestScore) {
+      if (score > bestScore && !isExcluded?.(mention)) {
         bestScore = score;
         choices.set(start, mention);
       }

@@ -1,12 +1,24 @@
 import type { CategoryId } from '../listings/listingOptions';
 import { type FoldedCharacter, foldText, joinCharacters } from '../text/foldText';
 import type { Term, TermKind } from './dictionary';
+import { listTerms } from './dictionaryIndex';
 import type { Mention } from './findMentions';
 
 const MAX_CANDIDATES = 3;
 
-/** A part followed by one of these accompanies the item and is not the item: "キャップ付き". */
-const ACCESSORY_SUFFIXES = ['付', 'つき', '用', '無', 'なし', '欠品', '対応', '内蔵'].map(foldText);
+/** A part followed by one of these is not the item itself: "キャップ付き", "キャブ車". */
+const ACCESSORY_SUFFIXES = [
+  '付',
+  'つき',
+  '用',
+  '無',
+  'なし',
+  '欠品',
+  '対応',
+  '内蔵',
+  '車',
+  '仕様',
+].map(foldText);
 const MAX_SUFFIX_LENGTH = 2;
 
 interface TermMention extends Mention {
@@ -17,9 +29,7 @@ function selectTermMentions(mentions: Mention[], kind: TermKind): TermMention[] 
   return mentions
     .map(mention => ({
       ...mention,
-      terms: mention.spellings.flatMap(({ meaning }) =>
-        meaning.kind === 'term' && meaning.term.kind === kind ? [meaning.term] : [],
-      ),
+      terms: listTerms(mention.spellings).filter(term => term.kind === kind),
     }))
     .filter(mention => mention.terms.some(term => term.categoryId !== null));
 }
@@ -38,11 +48,12 @@ export function suggestCategories(
   mentions: Mention[],
 ): CategoryId[] {
   const parts = selectTermMentions(mentions, 'part');
-  // The last noun of a Japanese compound is the thing itself: a マフラースプリングフック is a hook.
-  const heads = parts.filter(
-    (part, index) =>
-      parts[index + 1]?.start !== part.end || characters[part.end]?.separator !== 'none',
-  );
+  // The last noun of a Japanese compound is the thing itself: a スポークレンチ is a wrench.
+  const heads = parts.filter((part, index) => {
+    const nextPart = parts[index + 1];
+    const gap = nextPart && characters.slice(part.end, nextPart.start + 1);
+    return !gap?.every(({ separator, script }) => separator === 'none' && script !== 'hiragana');
+  });
   const evidenceByStrength = [
     heads.filter(head => !isAccessory(characters, head)),
     heads,

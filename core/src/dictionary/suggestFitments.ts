@@ -1,7 +1,7 @@
 import { UNIVERSAL_FITMENT } from '../listings/listingOptions';
 import { type FoldedCharacter, joinCharacters } from '../text/foldText';
 import type { BikeModel, ModelCode } from './dictionary';
-import type { Meaning } from './dictionaryIndex';
+import { listMakerNames, listModels, type Meaning } from './dictionaryIndex';
 import type { Mention } from './findMentions';
 
 const MAX_CANDIDATES = 6;
@@ -19,10 +19,6 @@ export interface FitmentSuggestion {
 
 type YearRange = Pick<FitmentSuggestion, 'yearFrom' | 'yearTo'>;
 const UNKNOWN_YEARS: YearRange = { yearFrom: null, yearTo: null };
-
-function listModels(mention: Mention, kind: 'model' | 'code'): BikeModel[] {
-  return mention.spellings.flatMap(({ meaning }) => (meaning.kind === kind ? [meaning.model] : []));
-}
 
 /** Keeps the `models` that satisfy `predicate`, or all of them if none does. */
 function preferModels(models: BikeModel[], predicate: (model: BikeModel) => boolean): BikeModel[] {
@@ -58,12 +54,13 @@ export function suggestFitments(
   characters: readonly FoldedCharacter[],
   mentions: Mention[],
 ): FitmentSuggestion[] {
-  const meanings = mentions.flatMap(mention => mention.spellings.map(({ meaning }) => meaning));
-  const makers = meanings.flatMap(meaning => (meaning.kind === 'maker' ? meaning.maker.name : []));
-  const modelsByCode = mentions.flatMap(mention => listModels(mention, 'code'));
+  const spellings = mentions.flatMap(mention => mention.spellings);
+  const meanings = spellings.map(spelling => spelling.meaning);
+  const makers = listMakerNames(spellings);
+  const modelsByCode = listModels(spellings, 'code');
   const namedGroups = mentions
     .filter(mention => !isFollowedByDigits(characters, mention))
-    .map(mention => listModels(mention, 'model'))
+    .map(mention => listModels(mention.spellings, 'model'))
     .filter(group => group.length > 0);
 
   // A series name or shared code is narrowed by the codes, other names and makers beside it.

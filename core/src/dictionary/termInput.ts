@@ -38,6 +38,8 @@ export const termInputSchema = z
       .array(spellingSchema)
       .refine(synonyms => synonyms.length <= MAX_LIST_LENGTH, LIST_LIMIT_MESSAGE),
     categoryId: z.enum(CATEGORY_IDS).nullable().default(null),
+    /** Left unchanged if absent. */
+    broaderTerm: createOptionalTextSchema(MAX_FITMENT_LENGTH).unwrap().optional(),
     japaneseName: createOptionalTextSchema(MAX_FITMENT_LENGTH),
     bikeMaker: createOptionalTextSchema(MAX_FITMENT_LENGTH),
     modelCodes: z

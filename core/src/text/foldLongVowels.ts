@@ -10,14 +10,20 @@ const KANA_BY_VOWEL = {
 const LENGTHENERS = { ア: 'アァ', イ: 'イィ', ウ: 'ウゥ', エ: 'イィエェ', オ: 'ウゥオォ' };
 
 const RULES = (['ア', 'イ', 'ウ', 'エ', 'オ'] as const).map(vowel => ({
-  isDiphthong: vowel === 'エ' || vowel === 'オ',
+  vowel,
   marked: new RegExp(`([${KANA_BY_VOWEL[vowel]}])ー`, 'g'),
   spelled: new RegExp(`([${KANA_BY_VOWEL[vowel]}])[${LENGTHENERS[vowel]}](?![ーァィェォ])`, 'g'),
   lengthener: LENGTHENERS[vowel].charAt(0),
 }));
 
-function spellLongVowels(text: string, rules: typeof RULES): string {
-  return rules.reduce((result, rule) => result.replace(rule.marked, `$1${rule.lengthener}`), text);
+/** The sets of vowels that people spell out while they write the others with a mark. */
+const SPELLED_VOWEL_SETS = ['エ', 'オ', 'エオ', 'アイウエオ'];
+
+function spellLongVowels(text: string, vowels: string): string {
+  return RULES.filter(rule => vowels.includes(rule.vowel)).reduce(
+    (result, rule) => result.replace(rule.marked, `$1${rule.lengthener}`),
+    text,
+  );
 }
 
 /**
@@ -30,13 +36,6 @@ function spellLongVowels(text: string, rules: typeof RULES): string {
 export function listLongVowelVariants(strictText: string): string[] {
   const marked = RULES.reduce((result, rule) => result.replace(rule.spelled, '$1ー'), strictText);
   if (!marked.includes('ー')) return [strictText];
-  const diphthongRules = RULES.filter(rule => rule.isDiphthong);
-  return [
-    ...new Set([
-      strictText,
-      marked,
-      spellLongVowels(marked, diphthongRules),
-      spellLongVowels(marked, RULES),
-    ]),
-  ];
+  const spelled = SPELLED_VOWEL_SETS.map(vowels => spellLongVowels(marked, vowels));
+  return [...new Set([strictText, marked, ...spelled])];
 }

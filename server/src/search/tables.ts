@@ -29,6 +29,7 @@ export const terms = pgTable('terms', {
   canonical: text().notNull(),
   synonyms: text().array().notNull(),
   categoryId: text({ enum: CATEGORY_IDS }),
+  broaderTerm: text(),
   japaneseName: text(),
   bikeMaker: text(),
   modelCodes: jsonb().$type<ModelCode[]>().notNull(),

@@ -42,7 +42,7 @@ const TERMS_BY_CATEGORY: Record<CategoryId, TermTables> = {
   other: OTHER_TERMS,
 };
 
-const EMPTY_FIELDS = { japaneseName: null, categoryId: null, bikeMaker: null, modelCodes: [] };
+const NO_BIKE_FIELDS = { japaneseName: null, bikeMaker: null, modelCodes: [] };
 
 function splitList(text: string | undefined, separator: string): string[] {
   return (text ?? '').split(separator).filter(item => item !== '');
@@ -67,6 +67,7 @@ function parseBikeRow(row: string, bikeMaker: string | null): DictionaryEntry {
     japaneseName: japaneseName || null,
     synonyms: splitList(aliases, ','),
     categoryId: null,
+    broaderTerm: null,
     bikeMaker,
     modelCodes: splitList(codes, ' ').map(parseModelCode),
   };
@@ -75,8 +76,9 @@ function parseBikeRow(row: string, bikeMaker: string | null): DictionaryEntry {
 function parseTermTables(tables: TermTables, categoryId: CategoryId | null): DictionaryEntry[] {
   return TERM_KINDS.flatMap(kind =>
     splitList(tables[kind], '\n').map(row => {
-      const [canonical = '', ...synonyms] = row.split(',');
-      return { ...EMPTY_FIELDS, kind, canonical, synonyms, categoryId };
+      const [spellings, broaderTerm = null] = row.split('>');
+      const [canonical = '', ...synonyms] = splitList(spellings, ',');
+      return { ...NO_BIKE_FIELDS, kind, canonical, synonyms, categoryId, broaderTerm };
     }),
   );
 }

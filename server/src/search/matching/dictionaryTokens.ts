@@ -1,7 +1,13 @@
 // Tokens for what a listing means: T a term, M a model, S a series, C a model code, B a bike maker.
 // All the spellings of an entry give one token, so a query needs no list of synonyms.
 import type { BikeModel, ModelCode, Term } from '@gareichi/core/dictionary/dictionary';
-import type { DictionaryIndex, Spelling } from '@gareichi/core/dictionary/dictionaryIndex';
+import {
+  type DictionaryIndex,
+  listMakerNames,
+  listModels,
+  listTerms,
+  type Spelling,
+} from '@gareichi/core/dictionary/dictionaryIndex';
 import { findMentions, type Mention } from '@gareichi/core/dictionary/findMentions';
 import {
   foldCharacters,
@@ -46,32 +52,36 @@ function getModelToken(model: BikeModel): string {
   return `M:${foldText(model.name)}`;
 }
 
-export function listModels(spellings: Spelling[], kind: 'model' | 'code'): BikeModel[] {
-  const models = spellings.flatMap(({ meaning }) => (meaning.kind === kind ? meaning.model : []));
-  return [...new Set(models)];
+/**
+ * A name that several models share is a series. So is a name without a number, because other
+ * models extend it: モンキー also finds モンキー125, while Z900 does not find Z900RS.
+ */
+function isSeriesName(spellings: Spelling[]): boolean {
+  return (
+    listModels(spellings, 'model').length > 1 || !spellings.some(({ text }) => /\d/.test(text))
+  );
 }
 
-/** Returns the token of the one model that `spellings` name, or of the series if there are several. */
+/** Returns the token of the model or series that `spellings` name, if any. */
 export function getBikeToken(spellings: Spelling[]): string | undefined {
-  const [model, ...otherModels] = listModels(spellings, 'model');
-  if (model && otherModels.length === 0) {
-    return getModelToken(model);
+  const name = spellings.find(spelling => spelling.meaning.kind === 'model');
+  if (name?.meaning.kind !== 'model') {
+    return undefined;
   }
-  const seriesName = spellings.find(spelling => spelling.meaning.kind === 'model');
-  return seriesName && `S:${seriesName.foldedText}`;
+  return isSeriesName(spellings) ? `S:${name.foldedText}` : getModelToken(name.meaning.model);
 }
 
 /** Finds names that are joined to other letters or digits: the SR400 of "SR400FI". */
 function findEmbeddedMentions(
   index: DictionaryIndex,
   characters: readonly FoldedCharacter[],
-  maxLength?: number,
+  isExcluded?: (mention: Mention) => boolean,
 ): Mention[] {
   const separated = characters.map((character, position): FoldedCharacter => {
     const isJoined = character.separator === 'none' && isBoundary(characters, position);
     return isJoined ? { ...character, separator: 'joiner' } : character;
   });
-  return findMentions(index, separated, maxLength);
+  return findMentions(index, separated, isExcluded);
 }
 
 /** A model implies its maker, its series, and the words of its name, so "cbr" finds ニダボ. */
@@ -80,12 +90,15 @@ const listModelTokens = cacheByEntry<BikeModel>((index, model) => {
     .map(foldCharacters)
     .flatMap(name => [
       ...findMentions(index, name),
-      ...findEmbeddedMentions(index, name, name.length - 1),
+      ...findEmbeddedMentions(
+        index,
+        name,
+        ({ start, end, spellings }) => end - start === name.length || !isSeriesName(spellings),
+      ),
     ])
-    .filter(({ spellings }) => {
-      const series = listModels(spellings, 'model');
-      return series.length > 1 && series.some(member => member.maker === model.maker);
-    })
+    .filter(({ spellings }) =>
+      listModels(spellings, 'model').some(({ maker }) => maker === model.maker),
+    )
     .flatMap(({ spellings }) => getBikeToken(spellings) ?? []);
   const { phraseTokens } = listTextTokens(foldCharacters(model.name));
   return [
@@ -96,20 +109,39 @@ const listModelTokens = cacheByEntry<BikeModel>((index, model) => {
   ];
 });
 
-/** A part implies the terms inside its spelling and its canonical name, so ハンドル finds セパハン. */
-const listTermTokens = cacheByEntry<Spelling>((index, { text, meaning }) => {
-  if (meaning.kind !== 'term') {
-    return meaning.kind === 'maker' ? [getMakerToken(meaning.maker.name)] : [];
+/**
+ * Lists the other terms in `text`: セパレートハンドル contains ハンドル. A term of another category
+ * counts only if the rest is known too, since the ライザー of スタビライザー is an accident.
+ */
+function listComponents(index: DictionaryIndex, term: Term, text: string): Term[] {
+  const characters = foldCharacters(text);
+  const isSameTerm = (mention: Mention) => listTerms(mention.spellings).includes(term);
+  const mentions = findMentions(index, characters, isSameTerm);
+  const knownLength = mentions.reduce((sum, { start, end }) => sum + end - start, 0);
+  return mentions
+    .flatMap(mention => listTerms(mention.spellings))
+    .filter(
+      ({ categoryId }) =>
+        knownLength === characters.length || [null, term.categoryId].includes(categoryId),
+    );
+}
+
+/** Brands and ordinary words are not compounds: ゴールドウイン is not ゴールド. */
+function isCompound({ kind, categoryId }: Term): boolean {
+  return kind === 'part' || (kind === 'general' && categoryId !== null);
+}
+
+/** A term implies its broader term and its components, and whatever those imply. */
+const listTermTokens = cacheByEntry<Spelling>((index, spelling) => {
+  const terms = new Set(listTerms([spelling]));
+  // Iterating over a Set also visits the terms that are added meanwhile.
+  for (const term of terms) {
+    const ownNames = terms.size === 1 ? [spelling.text, term.canonical] : [term.canonical];
+    for (const name of [...(isCompound(term) ? ownNames : []), term.broaderTerm ?? '']) {
+      listComponents(index, term, name).forEach(component => terms.add(component));
+    }
   }
-  const { kind, categoryId, canonical } = meaning.term;
-  const isPart = kind === 'part' || (kind === 'general' && categoryId !== null);
-  const names = isPart ? [text, canonical] : [];
-  const components = names
-    .map(foldCharacters)
-    .flatMap(name => findMentions(index, name, name.length - 1))
-    .flatMap(mention => mention.spellings)
-    .flatMap(spelling => (spelling.meaning.kind === 'term' ? spelling.meaning.term : []));
-  return [meaning.term, ...components].map(getTermToken);
+  return [...terms].map(getTermToken);
 });
 
 /** A series name implies only what all of its models have in common. */
@@ -183,11 +215,13 @@ export function listDictionaryTokens(
         end - start >= MIN_EMBEDDED_NAME_LENGTH || spellings[0]?.meaning.kind === 'term',
     );
   const mentions = [...wholeMentions, ...embeddedMentions];
+  const allSpellings = mentions.flatMap(mention => mention.spellings);
   const bikeMentions = mentions.filter(({ spellings }) =>
     spellings.some(spelling => 'model' in spelling.meaning),
   );
   return [
-    ...mentions.flatMap(({ spellings }) => spellings).flatMap(word => listTermTokens(index, word)),
+    ...allSpellings.flatMap(spelling => listTermTokens(index, spelling)),
+    ...listMakerNames(allSpellings).map(getMakerToken),
     ...listBikeTokens(index, bikeMentions, years),
   ];
 }

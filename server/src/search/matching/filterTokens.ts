@@ -1,13 +1,16 @@
 // Filters are tokens too, so that one index answers any combination of them with keywords.
 import type { SearchQuery } from '@gareichi/core/api/searchRoutes';
 import type { BikeModel } from '@gareichi/core/dictionary/dictionary';
-import type { DictionaryIndex } from '@gareichi/core/dictionary/dictionaryIndex';
+import {
+  type DictionaryIndex,
+  listMakerNames,
+  listModels,
+} from '@gareichi/core/dictionary/dictionaryIndex';
 import { findMentions } from '@gareichi/core/dictionary/findMentions';
 import { UNIVERSAL_FITMENT } from '@gareichi/core/listings/listingOptions';
 import { MAX_MODEL_YEAR, MIN_MODEL_YEAR, MIN_PRICE } from '@gareichi/core/listings/listingRules';
 import { foldCharacters, foldText } from '@gareichi/core/text/foldText';
 import type { ListingRow } from '../../listings/tables';
-import { listModels } from './dictionaryTokens';
 import { matchAny, matchToken, type TokenQuery } from './tokenQuery';
 
 const PRICE_BAND_RATIO = 2;
@@ -78,9 +81,9 @@ export function matchPriceBands(priceMin: number, priceMax: number): TokenQuery 
 
 /** Returns tokens for `text` as it is typed and for each maker that it names: ホンダ is Honda. */
 function listMakerTokens(index: DictionaryIndex, text: string): string[] {
-  const names = findMentions(index, foldCharacters(text))
-    .flatMap(mention => mention.spellings)
-    .flatMap(({ meaning }) => (meaning.kind === 'maker' ? meaning.maker.name : []));
+  const names = findMentions(index, foldCharacters(text)).flatMap(mention =>
+    listMakerNames(mention.spellings),
+  );
   return [text, ...names].map(name => `MAKER:${foldText(name)}`);
 }
 

@@ -1,4 +1,8 @@
-import type { DictionaryIndex, Spelling } from '@gareichi/core/dictionary/dictionaryIndex';
+import {
+  type DictionaryIndex,
+  listTerms,
+  type Spelling,
+} from '@gareichi/core/dictionary/dictionaryIndex';
 import { findMentions, type Mention } from '@gareichi/core/dictionary/findMentions';
 import {
   foldCharacters,
@@ -69,11 +73,11 @@ function isIgnorable({ characters, spellings }: QueryWord): boolean {
 function splitWords(
   index: DictionaryIndex,
   characters: FoldedCharacter[],
-  maxWordLength?: number,
+  isExcluded?: (mention: Mention) => boolean,
 ): QueryWord[] {
   const words: QueryWord[] = [];
   let position = 0;
-  for (const mention of findMentions(index, characters, maxWordLength)) {
+  for (const mention of findMentions(index, characters, isExcluded)) {
     if (!isInsideKanjiWord(characters, mention)) {
       const { start, end, spellings } = mention;
       words.push(...splitUnknownText(characters.slice(position, start)));
@@ -111,7 +115,9 @@ function matchMeanings({ characters, spellings }: QueryWord): TokenQuery {
 /** A compound term also matches its words apart: フロントタイヤ finds "タイヤ (フロント用)". */
 function matchWord(index: DictionaryIndex, word: QueryWord): TokenQuery {
   const { characters, spellings } = word;
-  const terms = spellings.flatMap(({ meaning }) => (meaning.kind === 'term' ? meaning.term : []));
+  const terms = listTerms(spellings);
+  const isSameTerm = (mention: Mention) =>
+    listTerms(mention.spellings).some(term => terms.includes(term));
   const parts = terms.filter(term => term.kind === 'part');
   const isTypedApart = characters.slice(1).some(character => character.separator === 'space');
   const compounds = [
@@ -119,7 +125,7 @@ function matchWord(index: DictionaryIndex, word: QueryWord): TokenQuery {
     ...parts.map(part => foldCharacters(part.canonical)),
   ];
   const decompositions = compounds.flatMap(compound => {
-    const components = splitWords(index, compound, compound.length - 1);
+    const components = splitWords(index, compound, isSameTerm);
     const isFullyKnown = components.every(component => component.spellings.length > 0);
     const isUsable = isFullyKnown || (compound === characters && isTypedApart);
     return isUsable && components.length > 1 ? matchAll(components.map(matchMeanings)) : [];

@@ -1,4 +1,4 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const BRAKE_TERMS = {
   part: `
 ブレーキ,brake,brakes
@@ -7,10 +7,10 @@ export const BRAKE_TERMS = {
 ブレーキディスク,ディスクローター,ブレーキローター,ブレーキディスクローター,brake disc,brake disk,brake rotor
 ブレーキキャリパー,キャリパー,caliper,calipers,calliper
 キャリパーサポート,キャリサポ,caliper bracket
-マスターシリンダー,ブレーキマスター,マスシリ,master cylinder
+マスターシリンダー,ブレーキマスター,マスシリ,master cylinder>ブレーキ
 ラジアルマスターシリンダー,ラジアルマスター,ラジアルポンプ,ラジポン
 ブレーキホース,ブレーキライン,brake hose,brake line
-メッシュホース,ステンメッシュホース,braided hose
+メッシュホース,ステンメッシュホース,braided hose>ブレーキホース
 ブレーキレバー,brake lever
 ブレーキペダル,brake pedal
 ブレーキワイヤー,ブレーキケーブル,brake cable
@@ -19,6 +19,8 @@ export const BRAKE_TERMS = {
 トルクロッド,torque rod
 フルードタンク,マスタータンク,マスターカップ,fluid reservoir
 ABSユニット,ABSモジュレーター,ABS unit
+フロントブレーキパッド,フロントパッド,Fパッド
+リアブレーキパッド,リアパッド,Rパッド
 `,
   general: `
 パッド,パット,pad,pads

@@ -1,4 +1,4 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const ELECTRICAL_TERMS = {
   part: `
 ヘッドライト,ヘッドランプ,前照灯,headlight,headlights,headlamp
@@ -29,10 +29,10 @@ ECU,ECM,エンジンコンピューター
 メーター,計器,meter,gauge,gauges
 スピードメーター,速度計,speedometer,speedo
 タコメーター,回転計,tachometer,rev counter
-油温計,油温メーター,oil temperature gauge
-水温計,水温メーター,water temperature gauge
-燃料計,フューエルメーター,fuel gauge
-電圧計,ボルトメーター,voltmeter
+油温計,油温メーター,oil temperature gauge>メーター
+水温計,水温メーター,water temperature gauge>メーター
+燃料計,フューエルメーター,fuel gauge>メーター
+電圧計,ボルトメーター,voltmeter>メーター
 シフトインジケーター,ギアポジションインジケーター,ギアインジケーター,gear indicator
 クイックシフター,オートシフター,quickshifter
 ハンドルスイッチ,スイッチボックス,switchgear

@@ -1,10 +1,10 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const ENGINE_TERMS = {
   part: `
 キャブレター,キャブ,キャブレーター,carburetor,carburettor,carb,気化器
 エアクリーナー,エアクリ,エアフィルター,エアエレメント,air cleaner,air filter
 エアクリーナーボックス,エアクリボックス,エアボックス,airbox
-パワーフィルター,パワフィル,pod filter
+パワーフィルター,パワフィル,pod filter>エアクリーナー
 ファンネル,エアファンネル,velocity stack
 インシュレーター,insulator
 インテークマニホールド,インマニ,intake manifold
@@ -68,8 +68,8 @@ export const ENGINE_TERMS = {
 インジェクション,fuel injection
 腰上,top end
 腰下,bottom end
-FCR
-TMR
+FCR>キャブレター
+TMR>キャブレター
 `,
   brand: `
 ケーヒン,KEIHIN,京浜

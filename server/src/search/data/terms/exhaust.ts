@@ -1,17 +1,17 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const EXHAUST_TERMS = {
   part: `
 マフラー,エキゾースト,エグゾースト,排気管,muffler,mufflers,exhaust,exhausts
 フルエキゾーストマフラー,フルエキ,フルエキゾースト,フルエキマフラー,full exhaust,full system
 スリップオンマフラー,スリップオン,スリポン,slip-on
-サイレンサー,消音器,silencer
+サイレンサー,消音器,silencer>マフラー
 エキゾーストパイプ,エキパイ,エキマニ,フロントパイプ,exhaust pipe,header pipe,headers
 集合マフラー,集合管
 ショート管マフラー,ショート管
 直管マフラー,直管
-チャンバー,expansion chamber
+チャンバー,expansion chamber>マフラー
 バッフル,インナーサイレンサー,インナーバッフル,baffle,db killer
-中間パイプ,リンクパイプ,センターパイプ,ジョイントパイプ,link pipe,mid pipe
+中間パイプ,リンクパイプ,センターパイプ,ジョイントパイプ,link pipe,mid pipe>マフラー
 マフラーガスケット,エキゾーストガスケット,エキパイガスケット,exhaust gasket
 マフラーステー,サイレンサーステー,exhaust hanger
 マフラーバンド,サイレンサーバンド,exhaust clamp
@@ -19,6 +19,9 @@ export const EXHAUST_TERMS = {
 サーモバンテージ,バンテージ,耐熱布,exhaust wrap
 グラスウール,消音材,muffler packing
 触媒,キャタライザー,catalyser,catalytic converter
+キャブトンマフラー,キャブトン
+メガホンマフラー,メガホン
+ドラッグパイプ,drag pipes>マフラー
 `,
   general: `
 JMCA,政府認証

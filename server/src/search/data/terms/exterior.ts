@@ -1,20 +1,20 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const EXTERIOR_TERMS = {
   part: `
 タンク,ガソリンタンク,燃料タンク,フューエルタンク,tank,fuel tank,gas tank
 タンクキャップ,フューエルキャップ,ガソリンキャップ,給油キャップ,fuel cap
 タンクパッド,タンクパット,タンクプロテクター,ニーグリップパッド,tank pad
-カウル,カウリング,フェアリング,cowl,fairing,fairings
+カウル,カウリング,フェアリング,cowl,fairing,fairings>外装
 アッパーカウル,フロントカウル,upper fairing
 アンダーカウル,ロアカウル,belly pan
 サイドカウル,ミドルカウル,side fairing
 テールカウル,シートカウル,リアカウル,tail cowl
 ビキニカウル,bikini fairing
 ロケットカウル
-サイドカバー,side cover,side covers,side panel
-シュラウド,shroud
+サイドカバー,side cover,side covers,side panel>外装
+シュラウド,shroud>外装
 レッグシールド,leg shield
-フェンダー,泥除け,泥よけ,マッドガード,fender,mudguard
+フェンダー,泥除け,泥よけ,マッドガード,fender,mudguard>外装
 フロントフェンダー,Fフェンダー,front fender
 リアフェンダー,Rフェンダー,rear fender
 インナーフェンダー,hugger
@@ -53,7 +53,7 @@ export const EXTERIOR_TERMS = {
 バックレスト,シーシーバー,背もたれ,backrest,sissy bar
 キャリア,荷台,carrier,luggage rack,rack
 トップケース,リアボックス,トップボックス,top case,top box
-パニアケース,サイドケース,サイドボックス,パニア,pannier,panniers
+パニアケース,サイドケース,サイドボックス,バリオケース,パニア,pannier,panniers
 エンジンガード,クラッシュバー,engine guard,crash bar,crash bars
 エンジンスライダー,フレームスライダー,クラッシュパッド,frame slider
 ラジエーターガード,ラジエーターコアガード,コアガード,ラジエーターカバー,radiator guard
@@ -61,6 +61,9 @@ export const EXTERIOR_TERMS = {
 スキッドプレート,アンダーガード,skid plate,bash plate
 ナンバーステー,ナンバープレートホルダー,ナンバーホルダー,plate holder
 エンブレム,emblem,badge
+サイドバッグサポート,サドルバッグサポート,サイドバックサポート,バッグサポート,パニアステー
+ヘッドライトガード,ライトガード,ヘッドライトグリル
+アルフィンカバー,アルフィン>サイドカバー
 `,
   general: `
 外装,bodywork,exterior

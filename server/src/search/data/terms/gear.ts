@@ -1,4 +1,4 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const GEAR_TERMS = {
   part: `
 ヘルメット,メット,helmet,helmets
@@ -13,13 +13,13 @@ export const GEAR_TERMS = {
 チークパッド,cheek pads
 ゴーグル,goggles
 インカム,インターコム,ヘッドセット,intercom
-ジャケット,ブルゾン,ジャンパー,JKT,jacket,jackets
+ジャケット,ブルゾン,ジャンパー,JKT,jacket,jackets>ウェア
 レザージャケット,革ジャン,皮ジャン,革ジャケット,ライダース,leather jacket
 メッシュジャケット,メッシュジャケ,mesh jacket
 ライディングジャケット,ライジャケ,riding jacket
-パンツ,ズボン,pants,trousers
+パンツ,ズボン,pants,trousers>ウェア
 レザーパンツ,革パン,革パンツ,leather pants
-レーシングスーツ,革ツナギ,ツナギ,つなぎ,レザースーツ,racing suit,leathers
+レーシングスーツ,革ツナギ,ツナギ,つなぎ,レザースーツ,racing suit,leathers>ウェア
 グローブ,手袋,glove,gloves
 ブーツ,boot,boots
 シューズ,靴,ライディングシューズ,ライシュー,shoes

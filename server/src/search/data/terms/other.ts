@@ -1,4 +1,4 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const OTHER_TERMS = {
   part: `
 サービスマニュアル,整備書,整備マニュアル,service manual,workshop manual

@@ -1,11 +1,11 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const SUSPENSION_TERMS = {
   part: `
 サスペンション,サス,suspension
-フロントフォーク,フォーク,Fフォーク,フロントサス,フロントサスペンション,fork,forks,front fork
+フロントフォーク,フォーク,Fフォーク,フロントサス,フロントサスペンション,fork,forks,front fork>サスペンション
 リアサスペンション,リアサス,リアショック,リアクッション,Rサス,Rショック,ショックアブソーバー,ショック,rear shock,rear shocks,shock,shocks,shock absorber
-インナーチューブ,フォークパイプ,fork tube,stanchion
-アウターチューブ,ボトムケース,fork lower
+インナーチューブ,フォークパイプ,fork tube,stanchion>フロントフォーク
+アウターチューブ,ボトムケース,fork lower>フロントフォーク
 フォークスプリング,fork spring,fork springs
 フォークシール,フォークオイルシール,fork seal,fork seals
 フォークブーツ,fork boots,fork gaiters
@@ -20,6 +20,7 @@ export const SUSPENSION_TERMS = {
 リンクロッド,リンクプレート,サスリンク,linkage
 スタビライザー,スタビ,fork brace
 車高調,車高調整キット,ride height adjuster
+ロングホイールベース,ロンホイ
 `,
   general: `
 倒立,upside down,inverted

@@ -1,4 +1,4 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const TYRE_AND_WHEEL_TERMS = {
   part: `
 タイヤ,タイア,tyre,tyres,tire,tires
@@ -8,7 +8,7 @@ export const TYRE_AND_WHEEL_TERMS = {
 ホイール,ホイル,ウィール,wheel,wheels
 フロントホイール,Fホイール,前輪,front wheel
 リアホイール,Rホイール,後輪,rear wheel
-キャストホイール,cast wheel
+キャストホイール,キャスト,cast wheel
 スポークホイール,ワイヤーホイール,spoked wheel
 リム,rim,rims
 スポーク,spoke,spokes
@@ -29,18 +29,18 @@ export const TYRE_AND_WHEEL_TERMS = {
 バリ山,バリ溝
 `,
   brand: `
-ブリヂストン,ブリジストン,ブリッヂストン,BRIDGESTONE
-バトラックス,BATTLAX
-ダンロップ,DUNLOP
-ミシュラン,MICHELIN
-ピレリ,PIRELLI
-メッツラー,メッツェラー,METZELER
-IRC,井上ゴム
-シンコー,SHINKO
-ティムソン,TIMSUN
+ブリヂストン,ブリジストン,ブリッヂストン,BRIDGESTONE>タイヤ
+バトラックス,BATTLAX>タイヤ
+ダンロップ,DUNLOP>タイヤ
+ミシュラン,MICHELIN>タイヤ
+ピレリ,PIRELLI>タイヤ
+メッツラー,メッツェラー,METZELER>タイヤ
+IRC,井上ゴム>タイヤ
+シンコー,SHINKO>タイヤ
+ティムソン,TIMSUN>タイヤ
 ゲイルスピード,ゲイル,GALE SPEED
-マルケジーニ,マルケ,Marchesini
-ダイマグ,DYMAG
-マグタン,MAGTAN
+マルケジーニ,マルケ,Marchesini>ホイール
+ダイマグ,DYMAG>ホイール
+マグタン,MAGTAN>ホイール
 `,
 };

@@ -1,4 +1,4 @@
-/** canonical name, then synonyms */
+/** canonical name, synonyms > broader term */
 export const UNCATEGORIZED_TERMS = {
   general: `
 純正,ノーマル,OEM,genuine,stock
