@@ -392,6 +392,7 @@ CREATE TABLE "terms" (
 	"canonical" text NOT NULL,
 	"synonyms" text[] NOT NULL,
 	"category_id" text,
+	"broader_term" text,
 	"japanese_name" text,
 	"bike_maker" text,
 	"model_codes" jsonb NOT NULL,
