@@ -13,7 +13,7 @@ export type PayoutQueue = (typeof PAYOUT_QUEUES)[number];
 const payoutTotalsSchema = z.object({ payoutCount: z.number(), totalNet: z.number() });
 export type PayoutTotals = z.output<typeof payoutTotalsSchema>;
 
-export const queueSummarySchema = z.object({
+const queueSummarySchema = z.object({
   today: z.iso.date(),
   /** Today if banks are open, and otherwise their next business day. */
   batchDate: z.iso.date(),
@@ -24,7 +24,6 @@ export type PayoutQueueSummary = z.output<typeof queueSummarySchema>;
 
 export const staffPayoutSchema = payoutSchema.extend({
   member: z.object({ id: z.string(), nickname: z.string(), suspended: z.boolean() }),
-  accountNo: z.string(),
   holdReason: z.string().nullable(),
 });
 export type StaffPayout = z.output<typeof staffPayoutSchema>;
@@ -73,6 +72,11 @@ const reconciliationSchema = z.object({
 });
 export type Reconciliation = z.output<typeof reconciliationSchema>;
 
+export const payoutFailureSchema = z.object({
+  failureReason: z.enum(PAYOUT_FAILURE_REASONS),
+  /** For the staff log only. */
+  note: createTextSchema(500).default(''),
+});
 const reasonBodySchema = z.object({ reason: staffReasonSchema });
 /** The revision that the staff member saw, so that two of them cannot act on different files. */
 const fileRevisionBodySchema = z.object({ fileRevision: z.int() });
@@ -117,11 +121,7 @@ export const payoutBatchRoutes = {
     summary: 'Mark a transfer as failed and return its amount and fee to the balance',
     access: 'staff',
     params: idParamsSchema,
-    body: z.object({
-      failureReason: z.enum(PAYOUT_FAILURE_REASONS),
-      /** For the staff log only. */
-      note: createTextSchema(500).default(''),
-    }),
+    body: payoutFailureSchema,
     response: emptyResponseSchema,
   }),
   runBatch: defineRoute({
@@ -160,9 +160,10 @@ export const payoutBatchRoutes = {
   downloadBatchFile: defineRoute({
     method: 'GET',
     path: '/staff/payout-batches/{id}/file',
-    summary: 'Download the current Zengin file of a batch',
+    summary: 'Download the current Zengin file of a batch. A void `fileRevision` is refused',
     access: 'staff',
     params: idParamsSchema,
+    query: z.object({ fileRevision: z.coerce.number<number>().optional() }),
     response: fileResponseSchema,
   }),
   reissueBatchFile: defineRoute({

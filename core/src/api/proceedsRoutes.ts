@@ -15,10 +15,8 @@ const proceedsSchema = z.object({
   payoutOpen: z.boolean(),
   /** `null` while `payoutOpen`. */
   nextOpeningAt: timestampSchema.nullable(),
-  /** For a request made now, or at the next opening. */
-  expectedTransferDate: z.iso.date(),
-  /** The member is suspended, so each payout waits until staff release it. */
-  requiresStaffRelease: z.boolean(),
+  /** For the earliest possible request. `null` for a suspended member, whose payouts are held. */
+  expectedTransferDate: z.iso.date().nullable(),
   bankAccount: maskedBankAccountSchema.nullable(),
 });
 export type Proceeds = z.output<typeof proceedsSchema>;
@@ -42,7 +40,8 @@ export const payoutSchema = z.object({
 export type Payout = z.output<typeof payoutSchema>;
 
 const saleSchema = z.object({
-  orderId: z.string(),
+  /** The order's id. */
+  id: z.string(),
   itemName: z.string(),
   coverPhoto: photoSchema.nullable(),
   price: z.number(),
@@ -55,7 +54,7 @@ export type Sale = z.output<typeof saleSchema>;
 const entryFields = { id: z.string(), amount: z.number(), createdAt: timestampSchema };
 
 /** One change of the balance. A payout's `amount` includes its fee. */
-export const historyEntrySchema = z.discriminatedUnion('kind', [
+const historyEntrySchema = z.discriminatedUnion('kind', [
   z.object({ ...entryFields, kind: z.literal('sale'), sale: saleSchema }),
   z.object({ ...entryFields, kind: z.enum(['payout', 'reversal']), payout: payoutSchema }),
 ]);

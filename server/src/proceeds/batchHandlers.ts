@@ -57,8 +57,8 @@ export const batchHandlers = [
     listPayouts(context, and(eq(payouts.batchId, params.id), matchesSearchText(query.q)), query),
   ),
 
-  implementRoute(payoutBatchRoutes.downloadBatchFile, ({ params }, { db }) =>
-    readBatchFile(db, params.id),
+  implementRoute(payoutBatchRoutes.downloadBatchFile, ({ params, query }, { db }) =>
+    readBatchFile(db, params.id, query.fileRevision),
   ),
 
   implementRoute(payoutBatchRoutes.reissueBatchFile, async ({ caller, params, body }, context) => {

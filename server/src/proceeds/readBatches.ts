@@ -67,6 +67,7 @@ export async function listBatches(db: Database, page: PageQuery): Promise<Page<P
 export async function readBatchFile(
   db: Database,
   batchId: string,
+  expectedRevision: number | undefined,
 ): Promise<z.input<typeof fileResponseSchema>> {
   const [file] = await db
     .select({ batch: payoutBatches, content: payoutBatchFiles.content })
@@ -75,6 +76,9 @@ export async function readBatchFile(
     .where(eq(payoutBatches.id, batchId));
   if (!file) {
     throw new RequestError('not_found');
+  }
+  if (expectedRevision !== undefined && expectedRevision !== file.batch.fileRevision) {
+    throw new RequestError('batch_file_outdated');
   }
   return {
     bytes: encodeZenginFile(file.content),

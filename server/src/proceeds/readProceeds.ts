@@ -28,7 +28,7 @@ function isPendingSaleOf(sellerId: string): SQL | undefined {
 function toSale(config: ServerConfig, order: OrderRow): Sale {
   const { coverMediaId: id, coverThumbhash: thumbhash } = order;
   const coverPhoto = id && thumbhash ? toPhoto(config, { id, thumbhash }) : null;
-  return { ...order, orderId: order.id, coverPhoto };
+  return { ...order, coverPhoto };
 }
 
 export async function readProceeds(
@@ -51,18 +51,14 @@ export async function readProceeds(
   const serverTime = clock.now();
   const nextOpeningAt = getNextPayoutOpening(serverTime);
   const { leadDays } = config.operatorBank;
+  const transferDate = getExpectedTransferDate(nextOpeningAt ?? serverTime, serverTime, leadDays);
   return {
     balance,
     pending,
     serverTime,
     payoutOpen: isPayoutOpen(serverTime),
     nextOpeningAt,
-    expectedTransferDate: getExpectedTransferDate(
-      nextOpeningAt ?? serverTime,
-      serverTime,
-      leadDays,
-    ),
-    requiresStaffRelease: caller.suspended,
+    expectedTransferDate: caller.suspended ? null : transferDate,
     bankAccount: bankAccount ? toMaskedBankAccount(bankAccount) : null,
   };
 }

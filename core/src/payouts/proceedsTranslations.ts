@@ -1,0 +1,91 @@
+import { payoutReasons } from '../errors/reasons/payouts';
+import { defineTranslations } from '../i18n/defineTranslations';
+import { MIN_PAYOUT_AMOUNT, PAYOUT_FEE } from '../money/fees';
+
+/** The texts of Proceeds, which the app and the console both show. */
+export const proceedsTranslations = defineTranslations({
+  ja: {
+    title: '売上金',
+    balance: '残高',
+    pending: {
+      title: '取引中の売上',
+      hint: '購入者の代金はガレイチがお預かりしています。取引が完了すると残高に加わります。',
+      empty: '取引中の売上はありません',
+    },
+    request: {
+      title: '振込申請',
+      amount: '申請金額',
+      all: '全額',
+      hint: `振込手数料は1回${PAYOUT_FEE}円。${MIN_PAYOUT_AMOUNT}円から申請できます`,
+      preview: '振込手数料{{fee}}円、受取額は{{net}}円です',
+      submit: '振込を申請する',
+      noBankAccount: payoutReasons.bank_account_required.ja,
+      suspended: '利用停止中の振込申請は、事務局の確認が終わってから振り込みます。',
+    },
+    blocker: {
+      weekend: payoutReasons.payout_weekend.ja,
+      offline: 'オフラインのため申請できません',
+    },
+    weekend: { title: '土日は振込申請をお休みしています', reopens: '受付再開：{{time}}' },
+    confirm: { title: '申請内容の確認', submit: '申請を確定する' },
+    receipt: {
+      title: '振込を申請しました',
+      message: '振込が完了したらお知らせします。',
+      done: '完了',
+    },
+    payout: {
+      fee: '振込手数料',
+      net: '受取額',
+      expectedDate: '振込予定日',
+      afterReview: '事務局の確認後',
+      referenceNo: '受付番号',
+    },
+    history: {
+      title: '履歴',
+      empty: 'まだ履歴はありません',
+      emptyHint: '商品が売れて取引が完了すると、売上金がここに入ります。',
+    },
+  },
+  en: {
+    title: 'Proceeds',
+    balance: 'Balance',
+    pending: {
+      title: 'Pending',
+      hint: 'Gareichi holds the buyer’s payment. It joins your balance when the deal completes.',
+      empty: 'Nothing is pending',
+    },
+    request: {
+      title: 'Payout',
+      amount: 'Amount',
+      all: 'All',
+      hint: `Each transfer costs ${PAYOUT_FEE} yen. The minimum is ${MIN_PAYOUT_AMOUNT} yen`,
+      preview: '{{fee}} yen fee, you receive {{net}} yen',
+      submit: 'Request payout',
+      noBankAccount: payoutReasons.bank_account_required.en,
+      suspended: 'While your account is suspended, a payout is sent only after staff review it.',
+    },
+    blocker: {
+      weekend: payoutReasons.payout_weekend.en,
+      offline: 'You cannot request a payout while offline',
+    },
+    weekend: { title: 'It is the weekend in Japan', reopens: 'Requests reopen on {{time}}' },
+    confirm: { title: 'Check your payout', submit: 'Confirm' },
+    receipt: {
+      title: 'Payout requested',
+      message: 'We will tell you when the transfer is done.',
+      done: 'Done',
+    },
+    payout: {
+      fee: 'Transfer fee',
+      net: 'You receive',
+      expectedDate: 'Expected on',
+      afterReview: 'After staff review',
+      referenceNo: 'Reference',
+    },
+    history: {
+      title: 'History',
+      empty: 'No history yet',
+      emptyHint: 'When an item sells and the deal completes, the proceeds arrive here.',
+    },
+  },
+});
