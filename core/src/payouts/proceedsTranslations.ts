@@ -40,6 +40,7 @@ export const proceedsTranslations = defineTranslations({
       afterReview: '事務局の確認後',
       referenceNo: '受付番号',
     },
+    columns: { date: '日時', description: '内容', amount: '金額' },
     history: {
       title: '履歴',
       empty: 'まだ履歴はありません',
@@ -82,6 +83,7 @@ export const proceedsTranslations = defineTranslations({
       afterReview: 'After staff review',
       referenceNo: 'Reference',
     },
+    columns: { date: 'Date', description: 'Description', amount: 'Amount' },
     history: {
       title: 'History',
       empty: 'No history yet',

@@ -2,6 +2,7 @@ import { defineTranslations } from '@gareichi/core/i18n/defineTranslations';
 
 export const authTranslations = defineTranslations({
   ja: {
+    reauthentication: { title: 'パスワードをもう一度入力してください', submit: '続ける' },
     email: 'メールアドレス',
     password: 'パスワード',
     passwordHint: '{{minLength}}文字以上',
@@ -19,6 +20,7 @@ export const authTranslations = defineTranslations({
     },
   },
   en: {
+    reauthentication: { title: 'Enter your password again', submit: 'Continue' },
     email: 'Email',
     password: 'Password',
     passwordHint: 'At least {{minLength}} characters',
