@@ -2,8 +2,8 @@ import { bankRoutes } from '@gareichi/core/api/bankRoutes';
 import { type Payout, type Proceeds, proceedsRoutes } from '@gareichi/core/api/proceedsRoutes';
 import type { BankAccountInput } from '@gareichi/core/bank/bankAccountInput';
 import type { ApiClient } from '@gareichi/core/client/apiClient';
+import { insertCompletedSales } from './bulkSales';
 import { createMember, type Member } from './members';
-import { createTrade } from './orders';
 import type { TestServer } from './testServer';
 
 // One week without a holiday, at 10:00 in Japan.
@@ -30,16 +30,23 @@ export async function saveBankAccount(
   await member.call(bankRoutes.saveBankAccount, { body: { ...BANK_ACCOUNT, ...overrides } });
 }
 
-/** Creates a member with a bank account and a balance of 10,800 yen from one completed sale. */
-export async function createFundedSeller(server: TestServer): Promise<Member> {
+/** Creates a member with a bank account and completed sales. By default the balance is 10,800 yen. */
+export async function createFundedSeller(
+  server: TestServer,
+  sales = { saleCount: 1, price: 12_000 },
+): Promise<Member> {
   const seller = await createMember(server);
   await saveBankAccount(seller);
-  await createTrade(server, 'completed', { seller });
+  await insertCompletedSales(server, { sellerId: seller.id, ...sales });
   return seller;
 }
 
 export function getProceeds(member: ApiClient): Promise<Proceeds> {
   return member.call(proceedsRoutes.getProceeds);
+}
+
+export async function getBalance(member: ApiClient): Promise<number> {
+  return (await getProceeds(member)).balance;
 }
 
 export function requestPayout(
