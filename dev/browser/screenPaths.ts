@@ -24,6 +24,7 @@ export const BROWSER_LINK_CONFIG: LinkConfig = {
     TransactionRoom: 'orders/:orderId',
     RefundAccount: 'orders/:orderId/refund-account',
     Proceeds: 'proceeds',
+    PendingSales: 'proceeds/pending',
     BankAccount: 'bank-account',
     SignIn: 'sign-in',
     SignUp: 'sign-up',

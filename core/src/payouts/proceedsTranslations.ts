@@ -1,6 +1,10 @@
 import { payoutReasons } from '../errors/reasons/payouts';
 import { defineTranslations } from '../i18n/defineTranslations';
+import type { LocalizedText } from '../i18n/language';
 import { MIN_PAYOUT_AMOUNT, PAYOUT_FEE } from '../money/fees';
+
+const WEEKEND_TEXT: LocalizedText = payoutReasons.payout_weekend;
+const NO_BANK_ACCOUNT_TEXT: LocalizedText = payoutReasons.bank_account_required;
 
 /** The texts of Proceeds, which the app and the console both show. */
 export const proceedsTranslations = defineTranslations({
@@ -19,11 +23,11 @@ export const proceedsTranslations = defineTranslations({
       hint: `振込手数料は1回${PAYOUT_FEE}円。${MIN_PAYOUT_AMOUNT}円から申請できます`,
       preview: '振込手数料{{fee}}円、受取額は{{net}}円です',
       submit: '振込を申請する',
-      noBankAccount: payoutReasons.bank_account_required.ja,
+      noBankAccount: NO_BANK_ACCOUNT_TEXT.ja,
       suspended: '利用停止中の振込申請は、事務局の確認が終わってから振り込みます。',
     },
     blocker: {
-      weekend: payoutReasons.payout_weekend.ja,
+      weekend: WEEKEND_TEXT.ja,
       offline: 'オフラインのため申請できません',
     },
     weekend: { title: '土日は振込申請をお休みしています', reopens: '受付再開：{{time}}' },
@@ -62,11 +66,11 @@ export const proceedsTranslations = defineTranslations({
       hint: `Each transfer costs ${PAYOUT_FEE} yen. The minimum is ${MIN_PAYOUT_AMOUNT} yen`,
       preview: '{{fee}} yen fee, you receive {{net}} yen',
       submit: 'Request payout',
-      noBankAccount: payoutReasons.bank_account_required.en,
+      noBankAccount: NO_BANK_ACCOUNT_TEXT.en,
       suspended: 'While your account is suspended, a payout is sent only after staff review it.',
     },
     blocker: {
-      weekend: payoutReasons.payout_weekend.en,
+      weekend: WEEKEND_TEXT.en,
       offline: 'You cannot request a payout while offline',
     },
     weekend: { title: 'It is the weekend in Japan', reopens: 'Requests reopen on {{time}}' },

@@ -111,7 +111,7 @@ test('random sales, refunds, payouts, batches and failures always reconcile to z
         expect(scenario.expectedBalance).toBeGreaterThanOrEqual(0);
       }
     }),
-    { seed: 216, numRuns: 3, unbiased: true, endOnFailure: true },
+    { seed: 216, numRuns: 3, endOnFailure: true },
   );
 
   // Guards against a seed whose steps were all refused.

@@ -1,3 +1,4 @@
+import { proceedsTranslations } from '@gareichi/core/payouts/proceedsTranslations';
 import { listingTranslations } from '../components/listing/listingTranslations';
 import { bankTranslations } from '@gareichi/core/bank/bankTranslations';
 import { addressTranslations } from '../screens/addresses/addressTranslations';
@@ -32,6 +33,7 @@ export const NAMESPACES = {
   report: reportTranslations,
   search: searchTranslations,
   seller: sellerTranslations,
+  proceeds: proceedsTranslations,
   profile: profileTranslations,
   settings: settingsTranslations,
   bank: bankTranslations,

@@ -11,6 +11,9 @@ import { CommentsScreen } from '../screens/listingDetail/CommentsScreen';
 import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { SellerScreen } from '../screens/seller/SellerScreen';
+import { BankAccountScreen } from '../screens/proceeds/BankAccountScreen';
+import { PendingSalesScreen } from '../screens/proceeds/PendingSalesScreen';
+import { ProceedsScreen } from '../screens/proceeds/ProceedsScreen';
 import { CompleteProfileScreen } from '../screens/profile/CompleteProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { EmailScreen } from '../screens/settings/EmailScreen';
@@ -72,6 +75,17 @@ export function RootStack(): ReactElement {
         />
 
         {/* Proceeds */}
+        <Stack.Screen name="Proceeds" component={ProceedsScreen} layout={renderMemberLayout} />
+        <Stack.Screen
+          name="PendingSales"
+          component={PendingSalesScreen}
+          layout={renderMemberLayout}
+        />
+        <Stack.Screen
+          name="BankAccount"
+          component={BankAccountScreen}
+          layout={renderMemberLayout}
+        />
 
         {/* Account */}
         <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -34,6 +34,7 @@ export type RootStackParamList = {
   RefundAccount: { orderId: string };
 
   Proceeds: undefined;
+  PendingSales: undefined;
   BankAccount: undefined;
 
   SignIn: undefined;

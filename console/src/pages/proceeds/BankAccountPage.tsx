@@ -41,7 +41,7 @@ export function BankAccountPage(): ReactNode {
   const save = useApiMutation(bankRoutes.saveBankAccount, {
     onSuccess() {
       showSuccessToast(t('saved'));
-      return navigate('/proceeds');
+      return navigate('/trader/proceeds');
     },
     onError(error) {
       if (!hasReasonCode(error, 'reauthentication_required')) {
@@ -61,7 +61,7 @@ export function BankAccountPage(): ReactNode {
     <Page
       title={t('title')}
       description={`${t('ownAccountHint')} ${t('changeHint')}`}
-      backTo="/proceeds"
+      backTo="/trader/proceeds"
     >
       <Card maw={560}>
         <Form onSubmit={submit}>

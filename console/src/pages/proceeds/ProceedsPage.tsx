@@ -41,7 +41,7 @@ function ProceedsOverview({
         <Section
           title={t('bank:title')}
           actions={
-            <Button component={Link} to="/proceeds/bank-account" variant="light">
+            <Button component={Link} to="/trader/proceeds/bank-account" variant="light">
               {t(bankAccount ? 'bank:change' : 'bank:add')}
             </Button>
           }
