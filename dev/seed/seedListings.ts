@@ -1,11 +1,11 @@
 import { type Listing, listingRoutes } from '@gareichi/core/api/listingRoutes';
 import { addMilliseconds, MINUTE_MS } from '@gareichi/core/calendar/durations';
 import pLimit from 'p-limit';
-import { uploadPhoto } from '../server/memberClients';
+import { type Member, uploadPhoto } from '../server/memberClients';
 import type { DevServer } from '../server/startDevServer';
 import { CATALOG, type CatalogEntry } from './catalog/catalog';
 import { renderPartPhoto, VIEW_COUNT } from './illustrations/renderPartPhoto';
-import type { SeedMember, SeedMembers } from './seedMembers';
+import type { SeedMembers } from './seedMembers';
 
 const PUBLISH_INTERVAL_MS = 170 * MINUTE_MS;
 // Rendering takes most of the seed's time, so only the newest listings get every view.
@@ -14,18 +14,18 @@ const RENDER_CONCURRENCY = 6;
 
 export interface SeedListing {
   listing: Listing;
-  seller: SeedMember;
+  seller: Member;
 }
 
 function chooseSeller(
   { restorer, trader, tourer, member }: SeedMembers,
   catalogIndex: number,
-): SeedMember {
+): Member {
   return [restorer, trader, tourer][catalogIndex % 4] ?? member;
 }
 
 async function uploadViews(
-  seller: SeedMember,
+  seller: Member,
   entry: CatalogEntry,
   viewCount: number,
 ): Promise<string[]> {

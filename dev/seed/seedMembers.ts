@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { addressRoutes } from '@gareichi/core/api/addressRoutes';
 import { profileRoutes } from '@gareichi/core/api/profileRoutes';
 import { setStaffRole } from '@gareichi/server/accounts/staffRole';
+import { createAddress } from '../../test/support/addresses';
+import { readLatestCode } from '../../test/support/oneTimeCodes';
 import { type Member, signUpMember } from '../server/memberClients';
 import type { DevServer } from '../server/startDevServer';
 
@@ -13,37 +14,22 @@ export interface TestLogin {
   password: string;
 }
 
-export interface SeedMember extends Member {
-  addressId: string;
-}
-
 /** The test logins, and two more riders who trade with them. */
-export type SeedMembers = Record<TestLogin['role'] | 'restorer' | 'tourer', SeedMember>;
+export type SeedMembers = Record<TestLogin['role'] | 'restorer' | 'tourer', Member>;
 
 async function createSeedMember(
   server: DevServer,
   mailbox: string,
   nickname: string,
-): Promise<SeedMember> {
+): Promise<Member> {
   const email = `${mailbox}@example.com`;
   const password = randomBytes(6).toString('hex');
   const member = await signUpMember(server, { email, password, nickname, language: 'ja' });
 
-  await server.context.jobQueue.drainJobs();
-  const code =
-    /\d{6}/.exec(server.outbox.messages.findLast(({ to }) => to === email)?.text ?? '')?.[0] ?? '';
+  const code = await readLatestCode(server, email);
   await member.call(profileRoutes.confirmEmail, { body: { email, code } });
-
-  const address = await member.call(addressRoutes.createAddress, {
-    body: {
-      name: '見本 太郎',
-      postalCode: '1040061',
-      prefecture: '東京都',
-      line1: '中央区銀座1-2-3',
-      phone: '09012345678',
-    },
-  });
-  return { ...member, addressId: address.id };
+  await createAddress(member);
+  return member;
 }
 
 export async function seedMembers(server: DevServer): Promise<SeedMembers> {

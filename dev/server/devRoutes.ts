@@ -1,5 +1,8 @@
 import type { ServerContext } from '@gareichi/server/context';
 import { parseInput } from '@gareichi/server/http/requestParsing';
+import { listings } from '@gareichi/server/listings/tables';
+import { orders } from '@gareichi/server/orders/tables';
+import { eq } from 'drizzle-orm';
 import type { Hono } from 'hono';
 import { z } from 'zod';
 import type { MovableClock } from './movableClock';
@@ -24,6 +27,15 @@ export function mountDevRoutes(
     clock.moveTo(now === null ? null : new Date(now));
     await context.jobQueue.runDueWork(context);
     return c.json({ now: clock.now() });
+  });
+
+  app.get('/dev/payments', async c => {
+    const items = await context.db
+      .select({ orderId: orders.id, listingName: listings.name })
+      .from(orders)
+      .innerJoin(listings, eq(listings.id, orders.listingId))
+      .where(eq(orders.status, 'awaiting_payment'));
+    return c.json({ items });
   });
 
   app.get('/dev/outbox', async c => {

@@ -54,5 +54,5 @@ export async function runDevMarket(
     logins = await seedMarket(server);
     await database.saveLogins(logins);
   }
-  printSummary(server.url, directories, logins);
+  printSummary(server.context.config.publicUrl, directories, logins);
 }

@@ -57,17 +57,17 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const httpServer = createHttpServer().listen(port, host);
   await once(httpServer, 'listening');
   const localUrl = `http://${host}:${(httpServer.address() as AddressInfo).port}`;
-  const url = options.publicUrl ?? localUrl;
+  const publicUrl = options.publicUrl ?? localUrl;
 
   const standIns: StandIns = { clock: new MovableClock(), outbox: new Outbox() };
   const services: ServerServices = {
     config: {
       operatorBank: DEV_OPERATOR_BANK,
-      publicUrl: url,
+      publicUrl,
       tokenSecret,
       consoleDirectory: options.consoleDirectory,
-      termsUrl: `${url}/dev/terms`,
-      privacyUrl: `${url}/dev/privacy`,
+      termsUrl: `${publicUrl}/dev/terms`,
+      privacyUrl: `${publicUrl}/dev/privacy`,
     },
     databaseUrl,
     mediaStore,
@@ -82,7 +82,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const komoju = await mountFakeKomoju(server.app, {
     pool: server.context.db.$client,
     clock: standIns.clock,
-    publicUrl: url,
+    publicUrl,
     serverUrl: localUrl,
   });
   mountDevRoutes(server.app, server.context, standIns);
@@ -98,7 +98,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   return {
     ...server,
     ...standIns,
-    url,
+    url: localUrl,
     komoju,
     async close() {
       await komoju.webhooks.waitUntilIdle();

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { type AuthResult, authRoutes } from '@gareichi/core/api/authRoutes';
 import type { OutboxMessage } from '../../dev/server/outbox';
+import type { DevServer } from '../../dev/server/startDevServer';
 import { createClient } from './members';
-import type { TestServer } from './testServer';
 
 /** Returns a random mobile number in E.164 format. */
 export function generatePhoneNumber(): string {
@@ -10,15 +10,12 @@ export function generatePhoneNumber(): string {
 }
 
 /** Returns the mail or SMS sent to `destination`, oldest first, once pending jobs have run. */
-export async function readOutbox(
-  server: TestServer,
-  destination: string,
-): Promise<OutboxMessage[]> {
+export async function readOutbox(server: DevServer, destination: string): Promise<OutboxMessage[]> {
   await server.context.jobQueue.drainJobs();
   return server.outbox.messages.filter(message => message.to === destination);
 }
 
-export async function readLatestCode(server: TestServer, destination: string): Promise<string> {
+export async function readLatestCode(server: DevServer, destination: string): Promise<string> {
   const messages = await readOutbox(server, destination);
   const code = messages.flatMap(message => message.text.match(/\d{6}/) ?? []).at(-1);
   if (code === undefined) {
@@ -33,12 +30,12 @@ export function deriveWrongCode(code: string): string {
 }
 
 /** Requests a sign-in code for `phone`, in E.164 format, and returns it. */
-export async function requestPhoneCode(server: TestServer, phone: string): Promise<string> {
+export async function requestPhoneCode(server: DevServer, phone: string): Promise<string> {
   await createClient(server).call(authRoutes.sendPhoneCode, { body: { phone } });
   return readLatestCode(server, phone);
 }
 
-export async function signInByPhone(server: TestServer, phone: string): Promise<AuthResult> {
+export async function signInByPhone(server: DevServer, phone: string): Promise<AuthResult> {
   const code = await requestPhoneCode(server, phone);
   return createClient(server).call(authRoutes.logIn, { body: { phone, code } });
 }

@@ -4,6 +4,7 @@ import { orderRoutes } from '@gareichi/core/api/orderRoutes';
 import type { Order } from '@gareichi/core/api/orderSchemas';
 import type { ApiClient } from '@gareichi/core/client/apiClient';
 import type { PaymentMethod } from '@gareichi/core/money/fees';
+import type { DevServer } from '../../dev/server/startDevServer';
 import { createAddress } from './addresses';
 import { createListing, type ListingBody } from './listings';
 import { createMember, type Member } from './members';
@@ -11,7 +12,13 @@ import type { TestServer } from './testServer';
 
 export const TRACKING_NO = '1234-5678-9013';
 
-const TRADE_STATUSES = ['awaiting_payment', 'paid', 'shipped', 'received', 'completed'] as const;
+export const TRADE_STATUSES = [
+  'awaiting_payment',
+  'paid',
+  'shipped',
+  'received',
+  'completed',
+] as const;
 export type TradeStatus = (typeof TRADE_STATUSES)[number];
 
 export interface Trade {
@@ -52,7 +59,7 @@ export function getOrder(member: ApiClient, order: { id: string }): Promise<Orde
 
 /** Takes `trade` along the normal path, from its current status to `status`. */
 export async function advanceTrade(
-  server: TestServer,
+  server: DevServer,
   trade: Trade,
   status: TradeStatus,
 ): Promise<Trade> {
