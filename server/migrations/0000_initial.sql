@@ -379,6 +379,7 @@ CREATE TABLE "search_documents" (
 	"sequence" bigint NOT NULL,
 	"published_at_ms" bigint NOT NULL,
 	"price" integer NOT NULL,
+	"category_id" text NOT NULL,
 	"year_from" smallint,
 	"year_to" smallint,
 	"checksum" text NOT NULL,
@@ -536,6 +537,7 @@ CREATE INDEX "saved_searches_version_index" ON "saved_searches" USING btree ("di
 CREATE INDEX "saved_searches_anchor_index" ON "saved_searches" USING gin ("anchor_tokens") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_documents_newest_index" ON "search_documents" USING btree ("published_at_ms","sequence");--> statement-breakpoint
 CREATE INDEX "search_documents_price_index" ON "search_documents" USING btree ("price","sequence");--> statement-breakpoint
+CREATE INDEX "search_documents_category_price_index" ON "search_documents" USING btree ("category_id","price","sequence");--> statement-breakpoint
 CREATE INDEX "search_documents_tokens_index" ON "search_documents" USING gin ("tokens") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "staff_actions_sequence_index" ON "staff_actions" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "imported_rows_listing_index" ON "imported_rows" USING btree ("listing_id");--> statement-breakpoint

@@ -70,7 +70,8 @@ function isKanaFragment(trie: TrieNode, character: FoldedCharacter | undefined):
 
 /** Whether `mention` cuts a syllable or leaves one kana of its word over: シート in レシート. */
 function splitsKanaWord(trie: TrieNode, characters: Characters, { start, end }: Mention): boolean {
-  const previousSyllable = isSmallKana(characters[start - 1]) ? start - 2 : start - 1;
+  const followsDigraph = isSmallKana(characters[start - 1]) && !isBoundary(characters, start - 1);
+  const previousSyllable = followsDigraph ? start - 2 : start - 1;
   const leavesFirstSyllable =
     !isBoundary(characters, start) &&
     isBoundary(characters, previousSyllable) &&

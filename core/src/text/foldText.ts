@@ -35,7 +35,8 @@ const HOMOPHONES = mapCharacters('ヂヅヰヱヴ', 'ジズイエブ');
 /** The syllable that ヴ forms with each small vowel. */
 const V_SYLLABLES = mapCharacters('ァィェォ', 'バビベボ');
 
-function normalizeText(text: string): string {
+/** Unifies width, case and accents, and keeps spaces and punctuation. */
+export function normalizeText(text: string): string {
   return (
     text
       .replace(INVISIBLE_CHARACTERS, '')

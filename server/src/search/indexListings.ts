@@ -7,7 +7,7 @@ import { searchDocuments } from './tables';
 
 /**
  * Writes the search documents of up to 5,000 listings. Call it in the transaction that inserts a
- * listing or changes its text, fitment, price or `publishedAt`. A change of status needs no call.
+ * listing or changes a field that search reads. A change of status needs no call.
  */
 export async function indexListings(tx: Transaction, listingIds: string[]): Promise<void> {
   // The row locks keep reindexing from overwriting the document of a concurrent edit.
@@ -29,6 +29,7 @@ export async function indexListings(tx: Transaction, listingIds: string[]): Prom
       set: {
         publishedAtMs: sql`excluded.published_at_ms`,
         price: sql`excluded.price`,
+        categoryId: sql`excluded.category_id`,
         yearFrom: sql`excluded.year_from`,
         yearTo: sql`excluded.year_to`,
         checksum: sql`excluded.checksum`,

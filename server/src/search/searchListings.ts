@@ -46,8 +46,8 @@ function getStartPosition(query: SearchQuery & PageQuery, sort: SearchSort): Sta
 function limitPrices(search: CompiledSearch, sort: SearchSort, lastPrice: number): CompiledSearch {
   const priceMin = sort === 'price_desc' ? lastPrice : search.priceMin;
   const priceMax = sort === 'price_asc' ? lastPrice : search.priceMax;
-  const tokenQuery = matchAll([search.tokenQuery, matchPriceBands(priceMin, priceMax)]);
-  return { ...search, tokenQuery, priceMin, priceMax };
+  const indexQuery = matchAll([search.indexQuery, matchPriceBands(priceMin, priceMax)]);
+  return { ...search, indexQuery, priceMin, priceMax };
 }
 
 /** Tries the cheapest statement first. Whichever one answers, the rows are the same. */
@@ -61,10 +61,13 @@ async function findMatches(
     ...page,
     ...compiled,
     tokenQuery: compiled.tokenQuery.text,
+    indexQuery: compiled.indexQuery.text,
   });
 
   // A common word fills the page from the next few documents in sort order.
-  const windowRows = await statements.scanWindow.execute(toParameters(search));
+  const window =
+    page.categoryId && sort !== 'newest' ? statements.scanCategoryWindow : statements.scanWindow;
+  const windowRows = await window.execute(toParameters(search));
   if (windowRows.length === page.rowLimit) {
     return windowRows;
   }
@@ -94,6 +97,7 @@ export async function searchListings(
   const page: PageParameters = {
     viewerId,
     statuses: query.onSaleOnly ? ['on_sale'] : PUBLIC_LISTING_STATUSES,
+    categoryId: query.category ?? null,
     ...getStartPosition(query, sort),
     rowLimit: query.limit + 1,
   };

@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE } from '@gareichi/core/api/pagination';
 import type { SearchSort } from '@gareichi/core/api/searchRoutes';
-import type { ListingStatus } from '@gareichi/core/listings/listingOptions';
+import type { CategoryId, ListingStatus } from '@gareichi/core/listings/listingOptions';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import { definePreparedQuery } from '../database/preparedQuery';
@@ -25,6 +25,7 @@ export interface SearchRow {
 export type PageParameters = {
   viewerId: string | null;
   statuses: ListingStatus[];
+  categoryId: CategoryId | null;
   afterSortKey: number;
   afterSequence: number;
   rowLimit: number;
@@ -32,6 +33,7 @@ export type PageParameters = {
 
 export type MatchParameters = PageParameters & {
   tokenQuery: string;
+  indexQuery: string;
   priceMin: number;
   priceMax: number;
   yearFrom: number | null;
@@ -48,6 +50,8 @@ export interface SearchStatements {
   readFeed: Statement<PageParameters>;
   /** Reads the matches among the next `WINDOW_SIZE` documents. */
   scanWindow: Statement<MatchParameters>;
+  /** The same among the documents of `categoryId`. An index serves this only for the price sorts. */
+  scanCategoryWindow: Statement<MatchParameters>;
   /** Reads an arbitrary `SAMPLE_SIZE` of the matches, through the token index. */
   sortSample: Statement<MatchParameters>;
   /** Reads every match, through the token index. */
@@ -78,9 +82,10 @@ function prepareStatements(db: Database, sort: SearchSort): SearchStatements {
     yearTo: bindParameter('yearTo', 'integer'),
   };
   const isMatch = buildMatchCondition(searchDocuments, search);
-  // "is true" keeps the sort indexes out of the plan, which leaves the token index.
+  // "is true" makes a condition a row filter, for which the planner tries no index.
   const selectMatches = sql`select ${keyColumns} from ${searchDocuments}
-    where ${isMatch} and (${isAfterCursor}) is true`;
+    where ${searchDocuments.tokens} @@ ${bindParameter('indexQuery', 'tsquery')}
+      and (${isMatch} and ${isAfterCursor}) is true`;
 
   // "offset 0" keeps the visibility test above the sort, so it runs only until the page is full.
   const sortBeforeTesting = sql`${inSortOrder} offset 0`;
@@ -109,17 +114,22 @@ function prepareStatements(db: Database, sort: SearchSort): SearchStatements {
       .prepare(`search_${name}_${sort}`);
   }
 
+  const selectWindowMatches = (isInWindow: SQL) => sql`select listing_id, sort_key, sequence from (
+      select *, ${sortColumn} as sort_key from ${searchDocuments} where ${isInWindow}
+      ${inSortOrder} limit ${inlineNumber(WINDOW_SIZE)}
+    ) ${searchDocuments} where ${isMatch}`;
+
   return {
     readFeed: prepareStatement(
       'feed',
       sql`select ${keyColumns} from ${searchDocuments} where ${isAfterCursor}`,
     ),
-    scanWindow: prepareStatement(
-      'window',
-      sql`select listing_id, sort_key, sequence from (
-        select *, ${sortColumn} as sort_key from ${searchDocuments} where ${isAfterCursor}
-        ${inSortOrder} limit ${inlineNumber(WINDOW_SIZE)}
-      ) ${searchDocuments} where ${isMatch}`,
+    scanWindow: prepareStatement('window', selectWindowMatches(isAfterCursor)),
+    scanCategoryWindow: prepareStatement(
+      'category_window',
+      selectWindowMatches(
+        sql`category_id = ${bindParameter('categoryId', 'text')} and ${isAfterCursor}`,
+      ),
     ),
     sortSample: prepareStatement(
       'sample',

@@ -62,6 +62,7 @@ export const searchDocuments = pgTable(
     sequence: bigint({ mode: 'number' }).notNull(),
     publishedAtMs: bigint({ mode: 'number' }).notNull(),
     price: integer().notNull(),
+    categoryId: text({ enum: CATEGORY_IDS }).notNull(),
     /** Both years or neither. An open end is stored as the lowest or highest valid year. */
     yearFrom: smallint(),
     yearTo: smallint(),
@@ -72,6 +73,11 @@ export const searchDocuments = pgTable(
   table => [
     index('search_documents_newest_index').on(table.publishedAtMs, table.sequence),
     index('search_documents_price_index').on(table.price, table.sequence),
+    index('search_documents_category_price_index').on(
+      table.categoryId,
+      table.price,
+      table.sequence,
+    ),
     // Every search reads the whole pending list, so it is kept to 256 kB.
     index('search_documents_tokens_index')
       .using('gin', table.tokens)

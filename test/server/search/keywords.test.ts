@@ -1,4 +1,7 @@
+import { MAX_PAGE_SIZE } from '@gareichi/core/api/pagination';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createSeededRandom } from '../../../bench/search/seededRandom';
+import { createListingGenerator } from '../../../bench/search/syntheticListings';
 import { createMember } from '../../support/members';
 import { startSuiteServer } from '../../support/startSuiteServer';
 import { publishListings, removeAllListings, searchNames } from './searchSupport';
@@ -136,4 +139,38 @@ test.each([
   await publishListings(server, member, [{ name: '𠮷田のタンク', description }]);
 
   expect(await searchNames(member, { q: '𠮷田' })).toEqual(['𠮷田のタンク']);
+});
+
+test('the longest possible model name can be filtered by', async () => {
+  const bikeModel = 'ᄀ'.repeat(960);
+  await publishListings(server, member, [{ name: 'matching', bikeModel }]);
+
+  expect(await searchNames(member, { bikeModel })).toEqual(['matching']);
+});
+
+const random = createSeededRandom(1);
+const generateListing = createListingGenerator(1);
+const FRAGMENTS = [
+  ...'ー・-/ 　、☆々ヶッゃ゛ｶﾞ𠮷用黒éß①㈱0159abRZ',
+  'リア',
+  'キー',
+  'Z1',
+  'CB400',
+  'の',
+];
+
+test.each([
+  ['names', () => generateListing().name],
+  ['names without spaces', () => generateListing().name.replaceAll(' ', '')],
+  [
+    'fragments',
+    () => `品${Array.from({ length: 8 }, () => random.pickUniform(FRAGMENTS)).join('')}`,
+  ],
+])('each of 40 generated %s finds its own listing', async (_, generateName) => {
+  const names = Array.from({ length: 40 }, () => generateName().trim());
+  await publishListings(server, member, names);
+
+  for (const name of names) {
+    expect.soft(await searchNames(member, { q: name, limit: MAX_PAGE_SIZE })).toContain(name);
+  }
 });

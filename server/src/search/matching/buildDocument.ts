@@ -39,6 +39,7 @@ export function buildDocument(index: DictionaryIndex, listing: ListingRow): Sear
     sequence: listing.sequence,
     publishedAtMs: (listing.publishedAt ?? listing.createdAt).getTime(),
     price: listing.price,
+    categoryId: listing.categoryId,
     ...(getListingYears(listing) ?? { yearFrom: null, yearTo: null }),
     checksum: hash('sha1', tokens, 'base64url'),
     tokens,

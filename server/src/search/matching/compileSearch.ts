@@ -6,10 +6,15 @@ import { blocks, users } from '../../accounts/tables';
 import { listings } from '../../listings/tables';
 import { closeYears, matchFilters, matchPriceBands } from './filterTokens';
 import { matchKeywords } from './matchKeywords';
-import { matchAll, type TokenQuery } from './tokenQuery';
+import { matchAll, sortByFrequency, type TokenQuery } from './tokenQuery';
+
+/** Intersecting more of the filters' long posting lists costs more than reading the extra rows. */
+const MAX_INDEXED_FILTER_COUNT = 2;
 
 export interface CompiledSearch {
   tokenQuery: TokenQuery;
+  /** The most selective conditions of `tokenQuery`, to look up in the token index. */
+  indexQuery: TokenQuery;
   priceMin: number;
   priceMax: number;
   /** Both years or neither. */
@@ -27,22 +32,29 @@ export function compileSearch(index: DictionaryIndex, query: SearchQuery): Compi
   const priceMin = clampPrice(query.priceMin ?? MIN_PRICE);
   const priceMax = clampPrice(query.priceMax ?? MAX_PRICE);
   const hasPriceRange = query.priceMin !== undefined || query.priceMax !== undefined;
-  const queries = [
-    ...(query.q ? [matchKeywords(index, query.q)] : []),
+  const keywords = query.q ? [matchKeywords(index, query.q)] : [];
+  const filters = [
     ...matchFilters(index, query),
     ...(hasPriceRange ? [matchPriceBands(priceMin, priceMax)] : []),
   ];
-  const years = closeYears(query) ?? { yearFrom: null, yearTo: null };
-  return { tokenQuery: matchAll(queries), priceMin, priceMax, ...years };
+  return {
+    tokenQuery: matchAll([...keywords, ...filters]),
+    indexQuery: matchAll([
+      ...keywords,
+      ...sortByFrequency(filters).slice(0, MAX_INDEXED_FILTER_COUNT),
+    ]),
+    priceMin,
+    priceMax,
+    ...(closeYears(query) ?? { yearFrom: null, yearTo: null }),
+  };
 }
 
 /** The one definition of "this document matches this search", for results and for alerts. */
 export function buildMatchCondition(
   document: Record<'tokens' | 'price' | 'yearFrom' | 'yearTo', SQLWrapper>,
-  search: Record<keyof CompiledSearch, SQLWrapper>,
+  search: Record<Exclude<keyof CompiledSearch, 'indexQuery'>, SQLWrapper>,
 ): SQL {
-  // "is true" keeps the price index out of the plan: the token query has the price bands.
-  return sql`(${document.price} between ${search.priceMin} and ${search.priceMax}) is true
+  return sql`${document.price} between ${search.priceMin} and ${search.priceMax}
     and (${search.yearFrom} is null
       or (${document.yearFrom} <= ${search.yearTo} and ${document.yearTo} >= ${search.yearFrom}))
     and ${document.tokens} @@ ${search.tokenQuery}`;

@@ -18,6 +18,7 @@ import {
   joinStrictCharacters,
 } from '@gareichi/core/text/foldText';
 import { listTextTokens } from './textTokens';
+import { createNameToken } from './tokenQuery';
 
 /** Shorter names occur by accident inside part numbers and sizes: the R15 of 130/70R15. */
 const MIN_EMBEDDED_NAME_LENGTH = 4;
@@ -37,19 +38,19 @@ function cacheByEntry<Entry extends object>(
 }
 
 export function getTermToken(term: Term): string {
-  return `T:${joinStrictCharacters(foldCharacters(term.canonical))}`;
+  return createNameToken('T', joinStrictCharacters(foldCharacters(term.canonical)));
 }
 
 export function getMakerToken(makerName: string): string {
-  return `B:${foldText(makerName)}`;
+  return createNameToken('B', foldText(makerName));
 }
 
 export function getCodeToken(code: ModelCode): string {
-  return `C:${foldText(code.code)}`;
+  return createNameToken('C', foldText(code.code));
 }
 
 function getModelToken(model: BikeModel): string {
-  return `M:${foldText(model.name)}`;
+  return createNameToken('M', foldText(model.name));
 }
 
 /**
@@ -68,7 +69,9 @@ export function getBikeToken(spellings: Spelling[]): string | undefined {
   if (name?.meaning.kind !== 'model') {
     return undefined;
   }
-  return isSeriesName(spellings) ? `S:${name.foldedText}` : getModelToken(name.meaning.model);
+  return isSeriesName(spellings)
+    ? createNameToken('S', name.foldedText)
+    : getModelToken(name.meaning.model);
 }
 
 /** Finds names that are joined to other letters or digits: the SR400 of "SR400FI". */

@@ -11,7 +11,7 @@ import { UNIVERSAL_FITMENT } from '@gareichi/core/listings/listingOptions';
 import { MAX_MODEL_YEAR, MIN_MODEL_YEAR, MIN_PRICE } from '@gareichi/core/listings/listingRules';
 import { foldCharacters, foldText } from '@gareichi/core/text/foldText';
 import type { ListingRow } from '../../listings/tables';
-import { matchAny, matchToken, type TokenQuery } from './tokenQuery';
+import { createNameToken, matchAny, matchToken, type TokenQuery } from './tokenQuery';
 
 const PRICE_BAND_RATIO = 2;
 const YEARS_PER_BAND = 5;
@@ -84,7 +84,7 @@ function listMakerTokens(index: DictionaryIndex, text: string): string[] {
   const names = findMentions(index, foldCharacters(text)).flatMap(mention =>
     listMakerNames(mention.spellings),
   );
-  return [text, ...names].map(name => `MAKER:${foldText(name)}`);
+  return [text, ...names].map(name => createNameToken('MAKER', foldText(name)));
 }
 
 /** Returns the candidate models of each name in `text`. A canonical name has one candidate. */
@@ -98,7 +98,9 @@ function listModelGroups(index: DictionaryIndex, text: string): BikeModel[][] {
 }
 
 function listModelTokens(text: string, models: BikeModel[]): string[] {
-  return [text, ...models.map(model => model.name)].map(name => `MODEL:${foldText(name)}`);
+  return [text, ...models.map(model => model.name)].map(name =>
+    createNameToken('MODEL', foldText(name)),
+  );
 }
 
 function listFitmentTokens(index: DictionaryIndex, listing: FilteredFields): string[] {

@@ -9,6 +9,7 @@ import {
   isKana,
   joinCharacters,
   joinStrictCharacters,
+  normalizeText,
 } from '@gareichi/core/text/foldText';
 import {
   matchAny,
@@ -140,11 +141,12 @@ export function matchJapanese(word: Characters): TokenQuery {
 /** Takes the tyre sizes out of `text`: 120/70ZR17 and 120/70-17 give the same token. */
 export function extractTyreSizes(text: string): { tokens: string[]; remainingText: string } {
   const tokens: string[] = [];
-  const remainingText = text
-    .normalize('NFKC')
-    .replace(TYRE_SIZE_PATTERN, (_, width: string, profile: string, diameter: string) => {
+  const remainingText = normalizeText(text).replace(
+    TYRE_SIZE_PATTERN,
+    (_, width: string, profile: string, diameter: string) => {
       tokens.push(`TYRE:${width}_${profile}_${diameter}`);
       return '\n';
-    });
+    },
+  );
   return { tokens, remainingText };
 }

@@ -14,7 +14,15 @@ export interface PositionedToken {
   position: number;
 }
 
-/** Tokens hold only folded letters, digits, `ー`, `:` and `_`, so nothing needs escaping. */
+/** Keeps a token far below PostgreSQL's limit of 2,046 bytes. */
+const MAX_NAME_LENGTH = 100;
+
+/** `prefix` is upper case, which folded text never is, so the token cannot occur in text. */
+export function createNameToken(prefix: string, foldedName: string): string {
+  return `${prefix}:${[...foldedName].slice(0, MAX_NAME_LENGTH).join('')}`;
+}
+
+/** Folding removes quotes and backslashes, so nothing needs escaping. */
 export function quoteToken(token: string): string {
   return `'${token}'`;
 }
@@ -31,8 +39,12 @@ function joinQueries(queries: TokenQuery[], operator: '&' | '|'): string {
   return texts.length > 1 ? `(${texts.join(operator)})` : texts.join('');
 }
 
+export function sortByFrequency(queries: TokenQuery[]): TokenQuery[] {
+  return queries.toSorted((first, second) => first.frequency - second.frequency);
+}
+
 export function matchAll(queries: TokenQuery[]): TokenQuery {
-  const [rarest] = queries.toSorted((first, second) => first.frequency - second.frequency);
+  const [rarest] = sortByFrequency(queries);
   return rarest ? { ...rarest, text: joinQueries(queries, '&') } : MATCH_NOTHING;
 }
 

@@ -10,7 +10,7 @@ const BATCH_SIZE = 1000;
 type QueryColumns = Omit<typeof savedSearches.$inferInsert, 'userId' | 'notify' | 'createdAt'>;
 
 export function compileSavedSearch(index: DictionaryIndex, query: SearchQuery): QueryColumns {
-  const { tokenQuery, ...ranges } = compileSearch(index, query);
+  const { tokenQuery, indexQuery, ...ranges } = compileSearch(index, query);
   return {
     query,
     dictionaryVersion: index.dictionary.version,
