@@ -37,6 +37,7 @@ export const BROWSER_LINK_CONFIG: LinkConfig = {
     Email: 'settings/email',
     PasswordChange: 'settings/password',
     BlockedMembers: 'settings/blocked-members',
+    DeleteAccount: 'settings/delete-account',
     InAppBrowser: 'browser',
   } satisfies Record<keyof RootStackParamList, unknown>,
 };

@@ -5,6 +5,7 @@ import {
   newPasswordSchema,
   nicknameSchema,
 } from '../accounts/accountFields';
+import { DELETION_BLOCKERS } from '../accounts/deletionRules';
 import { oneTimeCodeSchema } from '../accounts/oneTimeCode';
 import { LANGUAGES } from '../i18n/language';
 import { idSchema } from '../validation/fieldSchemas';
@@ -48,6 +49,21 @@ export const profileRoutes = {
     summary: 'Change your password, and sign every other device out',
     access: 'member',
     body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema }),
+    response: emptyResponseSchema,
+  }),
+  getDeletionStatus: defineRoute({
+    method: 'GET',
+    path: '/me/deletion',
+    summary: 'List what must be settled before your account can be deleted',
+    access: 'member',
+    response: z.object({ blockers: z.array(z.enum(DELETION_BLOCKERS)), balance: z.number() }),
+  }),
+  deleteAccount: defineRoute({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete your account. `forfeitedBalance` must equal a balance too small to withdraw',
+    access: 'member',
+    query: z.object({ forfeitedBalance: z.coerce.number<number>().int().default(0) }),
     response: emptyResponseSchema,
   }),
 };

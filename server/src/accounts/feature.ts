@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import { deleteExpiredRateLimitsTask } from '../http/rateLimit';
+import { deleteMemberMediaJob, deletionHandlers } from './accountDeletion';
 import { addressHandlers } from './addressHandlers';
 import { authHandlers } from './authHandlers';
 import { blockHandlers } from './blockHandlers';
@@ -8,7 +9,13 @@ import { sendCodeJob } from './oneTimeCodes';
 import { profileHandlers } from './profileHandlers';
 
 export const accountsFeature: Feature = {
-  routes: [...authHandlers, ...profileHandlers, ...addressHandlers, ...blockHandlers],
-  jobs: [sendCodeJob],
+  routes: [
+    ...authHandlers,
+    ...profileHandlers,
+    ...addressHandlers,
+    ...blockHandlers,
+    ...deletionHandlers,
+  ],
+  jobs: [sendCodeJob, deleteMemberMediaJob],
   scheduledTasks: [deleteExpiredRateLimitsTask, deleteExpiredCredentialsTask],
 };

@@ -3,7 +3,7 @@ import { and, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../context';
 import type { QueryRunner, Transaction } from '../database/connection';
-import { refunds } from '../payments/tables';
+import { paymentAttempts, refunds } from '../payments/tables';
 import { isUnpaidPurchaseOf } from './reserveListing';
 import { messages, orderEvents, orders, ratings } from './tables';
 import { applySystemAction } from './transitionOrder';
@@ -52,11 +52,19 @@ export async function countUnsettledOrders(
   };
 }
 
-/** Erases a deleted member's addresses and own words. Amounts and rating values stay. */
+/** Erases a deleted member's addresses, photos and own words. Amounts and rating values stay. */
 export async function eraseOrderPersonalData(tx: Transaction, userId: string): Promise<void> {
   const purchaseIds = selectOrderIds(tx, orders.buyerId, userId);
   const saleIds = selectOrderIds(tx, orders.sellerId, userId);
   await tx.update(orders).set({ addressSnapshot: null }).where(eq(orders.buyerId, userId));
+  await tx
+    .update(orders)
+    .set({ coverMediaId: null, coverThumbhash: null })
+    .where(eq(orders.sellerId, userId));
+  await tx
+    .update(paymentAttempts)
+    .set({ instructions: null })
+    .where(inArray(paymentAttempts.orderId, purchaseIds));
   await tx.update(refunds).set({ bankAccount: null }).where(inArray(refunds.orderId, purchaseIds));
   await tx.delete(messages).where(eq(messages.senderId, userId));
   await tx.update(ratings).set({ comment: null }).where(eq(ratings.raterId, userId));

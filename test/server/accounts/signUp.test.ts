@@ -18,6 +18,7 @@ function signUp(email: string, password = PASSWORD, code?: string): Promise<Auth
 }
 
 async function requestEmailCode(email: string): Promise<string> {
+  await server.context.jobQueue.drainJobs();
   await guest.call(authRoutes.sendEmailCode, { body: { email } });
   return readLatestCode(server, email);
 }

@@ -1,6 +1,7 @@
 import { mediaRoutes } from '@gareichi/core/api/mediaRoutes';
 import { ApiError } from '@gareichi/core/client/apiError';
 import pLimit from 'p-limit';
+import { createPhotoForm } from '../createPhotoForm';
 import { getPhotoFileName, type Draft, type DraftPhoto } from './draft';
 import { activityActions, type PhotoFailure, type PhotoTask } from './draftActivitySlice';
 import type { DraftContext } from './draftContext';
@@ -111,12 +112,7 @@ export class PhotoUploader {
     if (photo === undefined || photo.pendingRotation !== null) {
       return;
     }
-    const form = new FormData();
-    // createUploadPart returns the part type of the platform, which is a Blob only outside phones.
-    form.append(
-      'file',
-      (await device.photoFileStore.createUploadPart(await this.getFileUri(photo))) as Blob,
-    );
+    const form = await createPhotoForm(device.photoFileStore, await this.getFileUri(photo));
     // Another account may have signed in while the file was being read.
     assertCanSendAsOwner(this.context, reference.ownerId);
     const upload = await api.call(mediaRoutes.uploadPhoto, {

@@ -16,6 +16,7 @@ import { PendingSalesScreen } from '../screens/proceeds/PendingSalesScreen';
 import { ProceedsScreen } from '../screens/proceeds/ProceedsScreen';
 import { CompleteProfileScreen } from '../screens/profile/CompleteProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { EmailScreen } from '../screens/settings/EmailScreen';
 import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -104,6 +105,11 @@ export function RootStack(): ReactElement {
           layout={renderMemberLayout}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen
+          name="DeleteAccount"
+          component={DeleteAccountScreen}
+          layout={renderMemberLayout}
+        />
         <Stack.Screen name="Email" component={EmailScreen} layout={renderMemberLayout} />
         <Stack.Screen
           name="PasswordChange"

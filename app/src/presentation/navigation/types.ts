@@ -47,6 +47,7 @@ export type RootStackParamList = {
   Email: { codeSentTo?: string } | undefined;
   PasswordChange: undefined;
   BlockedMembers: undefined;
+  DeleteAccount: undefined;
 
   Addresses: undefined;
   AddressForm: { addressId?: string } | undefined;

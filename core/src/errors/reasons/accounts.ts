@@ -48,4 +48,14 @@ export const accountReasons = {
     ja: `住所は${MAX_ADDRESS_COUNT}件まで登録できます`,
     en: `You can save up to ${MAX_ADDRESS_COUNT} addresses`,
   },
+  deletion_blocked: {
+    status: 409,
+    ja: '手続き中のものがあるため、まだ退会できません',
+    en: 'Your account cannot be deleted yet',
+  },
+  forfeit_unconfirmed: {
+    status: 409,
+    ja: '退会するには、残っている売上金の放棄に同意してください',
+    en: 'To delete your account, confirm that you give up your remaining balance',
+  },
 } as const satisfies ReasonTable;

@@ -47,8 +47,7 @@ export function AuthLayout({ heading, footer, children }: AuthLayoutProps): Reac
   const { openTraderRegistration } = useOperatorPages();
 
   return (
-    <Screen body="scroll" extendsUnderStatusBar footer={footer}>
-      <BrandBand />
+    <Screen body="scroll" extendsUnderStatusBar header={<BrandBand />} footer={footer}>
       <View style={styles.panel}>
         <View>
           <AppText role="heading" variant="outcome">
@@ -116,27 +115,24 @@ function BrandBand(): ReactElement {
           onPress={() => navigation.goBack()}
         />
       </Row>
+      <View style={styles.panelTop} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  band: {
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.xl + radii.sheet,
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.xs,
+  band: { padding: spacing.gutter, paddingRight: spacing.xs },
+  panelTop: {
+    height: radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
   },
   panel: {
     flexGrow: 1,
     gap: spacing.field,
-    marginTop: -radii.sheet,
-    paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.page,
   },
   inlineLink: { marginLeft: -spacing.sm },
   traderLink: { marginTop: 'auto' },

@@ -53,12 +53,16 @@ export function CodeEntry({
         <Button label={submitLabel ?? t('code.submit')} isLoading={isPending} onPress={submit} />
       }
     >
-      <Column align="center" gap="md">
+      <Column gap="md">
         <StatusDisc icon={CHANNEL_ICONS[channel]} tone="info" />
-        <AppText variant="chip" color="muted" align="center">
-          {explanation ?? t('code.sent')}
-          <AppText variant="header">{`\n${destination}`}</AppText>
-        </AppText>
+        <Column>
+          <AppText variant="chip" color="muted" align="center">
+            {explanation ?? t('code.sent')}
+          </AppText>
+          <AppText bold align="center">
+            {destination}
+          </AppText>
+        </Column>
       </Column>
       <CodeField {...field} />
       {renderExtraField?.(submit)}

@@ -59,7 +59,7 @@ export const authTranslations = defineTranslations({
     },
     reauthentication: {
       title: '本人確認',
-      passwordExplanation: '安全のため、パスワードをもう一度入力してください。',
+      passwordExplanation: '安全のため、パスワードを入力してください。',
       phoneExplanation: '安全のため、{{phone}} に届く確認コードを入力してください。',
       submit: '続ける',
     },

@@ -21,7 +21,7 @@ export const profileTranslations = defineTranslations({
   en: {
     title: 'Profile',
     nickname: 'Nickname',
-    nicknameHint: 'Other members see this. It need not be your real name',
+    nicknameHint: 'Other members see this instead of your name',
     choosePhoto: 'Choose a photo',
     removePhoto: 'Remove photo',
     libraryUnavailable: "We couldn't open your photo library",

@@ -2,6 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_SETTINGS, THEME_SETTINGS } from '../../../domain/settings/settings';
@@ -122,6 +123,12 @@ function SessionSection(): ReactElement {
   return (
     <SettingsSection>
       <MenuRow icon={LogOut} label={t('signOut.label')} onPress={() => void confirmSignOut()} />
+      <MenuRow
+        icon={UserRoundX}
+        label={t('deletion.title')}
+        variant="danger"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </SettingsSection>
   );
 }

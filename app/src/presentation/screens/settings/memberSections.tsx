@@ -20,7 +20,7 @@ import { SettingsSection } from './SettingsSection';
 export function AccountSection({ me }: { me: CurrentUser }): ReactElement {
   const { t } = useTranslation(['settings', 'profile', 'addresses', 'blocks']);
   const navigation = useAppNavigation();
-  const emailProblem = t(me.email === null ? 'email.missing' : 'email.unconfirmed');
+  const { email, isEmailVerified, hasPassword } = me;
 
   return (
     <SettingsSection title={t('sections.account')}>
@@ -34,12 +34,18 @@ export function AccountSection({ me }: { me: CurrentUser }): ReactElement {
       />
       <MenuRow
         icon={Mail}
-        label={t('email.title')}
-        description={me.email ?? undefined}
-        value={me.isEmailVerified ? undefined : emailProblem}
+        label={t(email === null || isEmailVerified ? 'email.title' : 'email.unconfirmedTitle')}
+        description={email ?? t('email.missing')}
         onPress={() => navigation.navigate('Email')}
       />
-      {me.hasPassword && (
+      {!hasPassword && email !== null && (
+        <MenuRow
+          icon={Lock}
+          label={t('password.create')}
+          onPress={() => navigation.navigate('PasswordReset', { email })}
+        />
+      )}
+      {hasPassword && (
         <MenuRow
           icon={Lock}
           label={t('password.title')}

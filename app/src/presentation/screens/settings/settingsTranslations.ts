@@ -12,7 +12,7 @@ export const settingsTranslations = defineTranslations({
     email: {
       title: 'メールアドレス',
       missing: '未登録',
-      unconfirmed: '未確認',
+      unconfirmedTitle: 'メールアドレス（未確認）',
       confirmed: '確認済み',
       unconfirmedExplanation:
         'アドレスを確認すると、取引やパスワード再設定のメールが届くようになります。誤りがあれば、ここで直せます。',
@@ -22,7 +22,8 @@ export const settingsTranslations = defineTranslations({
     },
     password: {
       title: 'パスワードの変更',
-      explanation: '変更すると、ほかの端末はすべてログアウトします。',
+      create: 'パスワードの設定',
+      explanation: 'ほかの端末は、すべてログアウトします。',
       submit: '変更する',
       saved: 'パスワードを変更しました',
     },
@@ -38,6 +39,23 @@ export const settingsTranslations = defineTranslations({
       confirmMessage: 'この端末の下書きは、次にログインしたときに続きから使えます。',
       done: 'ログアウトしました',
     },
+    deletion: {
+      title: '退会（アカウント削除）',
+      blocked: 'まだ退会できません',
+      irreversible: '退会すると、元に戻せません',
+      forfeit: '残りの売上金{{amount}}は振込手数料以下のため引き出せず、退会すると失効します。',
+      erasedTitle: '削除されるもの',
+      erased:
+        'プロフィール、連絡先、お届け先、登録口座、出品した商品と写真、コメント、メッセージ、いいね、保存した検索条件、業者登録の書類、この端末の下書き',
+      keptTitle: '会計記録として残るもの',
+      kept: '過去の取引の商品名・金額・日付と、振込の記録（振込先口座を含む）',
+      openOrders: 'マイページで確認',
+      openProceeds: '売上金を確認',
+      submit: '退会する',
+      confirmTitle: '本当に退会しますか？',
+      confirmForfeit: '{{amount}}を放棄して退会',
+      done: '退会しました。ご利用ありがとうございました',
+    },
   },
   en: {
     title: 'Settings',
@@ -50,7 +68,7 @@ export const settingsTranslations = defineTranslations({
     email: {
       title: 'Email',
       missing: 'Not set',
-      unconfirmed: 'Unconfirmed',
+      unconfirmedTitle: 'Email (unconfirmed)',
       confirmed: 'Confirmed',
       unconfirmedExplanation:
         'Confirm your address to get mail about your orders and to reset your password. If it has a typo, correct it here.',
@@ -60,6 +78,7 @@ export const settingsTranslations = defineTranslations({
     },
     password: {
       title: 'Change password',
+      create: 'Set a password',
       explanation: 'This signs you out on all your other devices.',
       submit: 'Save new password',
       saved: 'Your password was changed',
@@ -75,6 +94,24 @@ export const settingsTranslations = defineTranslations({
       confirmTitle: 'Sign out?',
       confirmMessage: 'Your drafts stay on this phone until you sign in again.',
       done: 'You are signed out',
+    },
+    deletion: {
+      title: 'Delete account',
+      blocked: "You can't delete it yet",
+      irreversible: 'This cannot be undone',
+      forfeit:
+        'Your remaining {{amount}} is too little to pay out, so you give it up by deleting your account.',
+      erasedTitle: 'What we erase',
+      erased:
+        'Your profile, contact details, addresses, saved bank account, listings and photos, comments, messages, likes, saved searches, trader documents, and the drafts on this phone.',
+      keptTitle: 'What stays in our books',
+      kept: 'The items, amounts and dates of past orders, and past payouts with the account that they went to.',
+      openOrders: 'Open My page',
+      openProceeds: 'Open Proceeds',
+      submit: 'Delete my account',
+      confirmTitle: 'Delete your account?',
+      confirmForfeit: 'Give up {{amount}} and delete',
+      done: 'Your account was deleted',
     },
   },
 });
