@@ -1,19 +1,26 @@
+import type { RouteContract } from '@gareichi/core/api/routeContract';
 import { RequestError } from '@gareichi/core/errors/requestError';
 import { type Context, Hono } from 'hono';
 import { routePath } from 'hono/route';
 import type { ServerContext } from '../context';
 import type { Feature } from '../feature';
-import type { RouteImplementation } from './implementRoute';
 import { mountRoute } from './mountRoute';
 import { createOpenApiDocument } from './openApi';
 import { getRequestLanguage } from './requestParsing';
 
-function sendError(c: Context, error: RequestError): Response {
+export function sendError(c: Context, error: RequestError): Response {
   return c.json(error.toBody(getRequestLanguage(c)), error.status);
 }
 
-function countPathParams(route: RouteImplementation): number {
-  return route.contract.path.split('{').length - 1;
+function countPathParams({ path }: RouteContract): number {
+  return path.split('{').length - 1;
+}
+
+/** Hono tries routes in order, so literal paths must precede templates that also match them. */
+export function sortLiteralPathsFirst<Route extends { contract: RouteContract }>(
+  routes: Route[],
+): Route[] {
+  return routes.toSorted((a, b) => countPathParams(a.contract) - countPathParams(b.contract));
 }
 
 export function createHttpApp(context: ServerContext, features: Feature[]): Hono {
@@ -25,11 +32,7 @@ export function createHttpApp(context: ServerContext, features: Feature[]): Hono
     c.json((openApiDocument ??= createOpenApiDocument(context.config.publicUrl))),
   );
 
-  // Hono tries routes in order, so literal paths are mounted before templates that also match them.
-  const routes = features
-    .flatMap(feature => feature.routes)
-    .sort((a, b) => countPathParams(a) - countPathParams(b));
-  for (const route of routes) {
+  for (const route of sortLiteralPathsFirst(features.flatMap(feature => feature.routes))) {
     mountRoute(app, context, route);
   }
   for (const feature of features) {

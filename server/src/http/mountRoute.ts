@@ -38,6 +38,10 @@ function createResponse(c: Context, contract: RouteContract, result: unknown): R
   });
 }
 
+export function toHonoPath({ path }: RouteContract): string {
+  return path.replace(/\{(\w+)\}/g, ':$1');
+}
+
 /** Registers a route that checks the caller, then the body's size, then the input. */
 export function mountRoute(
   app: Hono,
@@ -48,7 +52,7 @@ export function mountRoute(
     c.set('caller', await authorizeCaller(context, contract.access, c.req.header('Authorization')));
     await next();
   });
-  const honoPath = contract.path.replace(/\{(\w+)\}/g, ':$1');
+  const honoPath = toHonoPath(contract);
   const limitBody = limitBodySize(contract.upload, contract.maxBodyBytes);
 
   app.on(contract.method, honoPath, authorize, limitBody, async c => {
