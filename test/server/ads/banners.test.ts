@@ -34,7 +34,7 @@ test('a deleted banner is no longer served', async () => {
   expect(await listActiveBannerIds()).not.toContain(id);
 });
 
-test.each(['javascript:alert(1)', 'gareichi://listings/1', 'example.com'])(
+test.each(['javascript:alert(1)', 'gareichi://listings/1', 'example.com', 'https:example.com'])(
   'the link %s is refused',
   async linkUrl => {
     await expect(createBanner(staff, { linkUrl })).rejects.toMatchObject({

@@ -11,7 +11,7 @@ export const homeTranslations = defineTranslations({
     sell: '出品する',
   },
   en: {
-    tagline: 'The bike parts flea market',
+    tagline: 'Bike parts flea market',
     newest: 'Just listed',
     newestInCategory: 'New in {{category}}',
     refine: 'Refine',

@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
@@ -41,12 +42,19 @@ export function CommentsScreen({ navigation, route }: StackScreenProps<'Comments
             query={comments}
             getItemKey={comment => comment.id}
             header={
-              <View style={styles.header}>
-                <ItemRow name={name} price={price} photoUrl={coverPhoto?.thumbnailUrl} />
-              </View>
+              <>
+                <View style={styles.header}>
+                  <ItemRow name={name} price={price} photoUrl={coverPhoto?.thumbnailUrl} />
+                </View>
+                {comments.items.length > 1 && (
+                  <AppText variant="caption" color="muted" style={styles.row}>
+                    {t('comments.newestFirst')}
+                  </AppText>
+                )}
+              </>
             }
             renderItem={comment => (
-              <View style={styles.comment}>
+              <View style={styles.row}>
                 <CommentRow
                   comment={comment}
                   isBySeller={comment.userId === sellerId}
@@ -74,5 +82,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingVertical: spacing.md,
     backgroundColor: colors.surface,
   },
-  comment: { paddingTop: spacing.gutter, paddingLeft: spacing.gutter, paddingRight: spacing.xs },
+  row: { paddingTop: spacing.gutter, paddingLeft: spacing.gutter, paddingRight: spacing.xs },
 }));

@@ -30,6 +30,7 @@ import { CommentsCard } from './CommentsCard';
 import { LikeButton } from './LikeButton';
 import { ListingFooter } from './ListingFooter';
 import { ListingQueryView } from './ListingQueryView';
+import { useGridCacheSync } from './useGridCacheSync';
 
 export function ListingDetailScreen({ route }: StackScreenProps<'ListingDetail'>): ReactElement {
   const { t } = useTranslation('listingDetail');
@@ -39,6 +40,7 @@ export function ListingDetailScreen({ route }: StackScreenProps<'ListingDetail'>
     { params: { id: route.params.listingId } },
     { staleTimeMs: 0 },
   );
+  useGridCacheSync(query.isSuccess && query.isFetchedAfterMount ? query.data : undefined);
 
   return (
     <ListingQueryView title={t('title')} query={query} skeleton={<DetailSkeleton />}>

@@ -21,6 +21,7 @@ export const listingDetailTranslations = defineTranslations({
     comments: {
       title: 'コメント',
       showAll: 'すべて見る',
+      newestFirst: '新しい順',
       ask: '出品者に質問する',
       write: 'コメントを書く',
       emptyTitle: 'コメントはまだありません',
@@ -53,6 +54,7 @@ export const listingDetailTranslations = defineTranslations({
     comments: {
       title: 'Comments',
       showAll: 'See all',
+      newestFirst: 'Newest first',
       ask: 'Ask a question',
       write: 'Write a comment',
       emptyTitle: 'No comments yet',

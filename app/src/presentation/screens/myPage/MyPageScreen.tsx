@@ -12,7 +12,7 @@ import { spacing } from '../../theme/metrics';
 import { OrderList } from '../orders/OrderList';
 import { SavedSearchList } from '../search/SavedSearchList';
 import { AccountSummary } from './AccountSummary';
-import { GuestPage } from './GuestPage';
+import { GuestActions, GuestPage } from './GuestPage';
 import { LikedListings } from './LikedListings';
 import { OwnListings } from './OwnListings';
 
@@ -30,6 +30,7 @@ export function MyPageScreen({ navigation }: TabScreenProps<'MyPage'>): ReactEle
     <Screen
       title={t('common:tabs.myPage')}
       body="fixed"
+      footer={userId === null && <GuestActions />}
       headerRight={
         <IconButton
           icon={Settings}

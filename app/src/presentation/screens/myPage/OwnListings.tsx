@@ -35,7 +35,12 @@ export function OwnListings({ header }: { header: ReactNode }): ReactElement {
     { query: { status } },
     { staleTimeMs: 0 },
   );
-  const showsDeviceDrafts = useDeviceDrafts().length > 0 && status === 'draft';
+  const deviceDrafts = useDeviceDrafts();
+  const showsDeviceDrafts = status === 'draft' && deviceDrafts.length > 0;
+  // A server draft that is being edited on this device is listed once, as the device's draft.
+  const items = showsDeviceDrafts
+    ? listings.items.filter(({ id }) => !deviceDrafts.some(draft => draft.listingId === id))
+    : listings.items;
   const orderLookup = useApiMutation(orderRoutes.findListingOrder, {
     onSuccess({ orderId }, { params }) {
       if (orderId === null) {
@@ -86,7 +91,7 @@ export function OwnListings({ header }: { header: ReactNode }): ReactElement {
 
   return (
     <ListingGrid
-      query={listings}
+      query={{ ...listings, items }}
       header={listHeader}
       empty={showsDeviceDrafts ? <></> : emptyState}
       onPressListing={openListing}

@@ -29,12 +29,12 @@ export const myPageTranslations = defineTranslations({
     },
     guest: {
       title: 'ガレージのパーツを、\n次のライダーへ',
-      signUp: '会員登録（無料）',
+      signUp: '無料で会員登録',
       signIn: 'ログイン',
       benefits: {
         sell: {
           title: '約2分でかんたん出品',
-          hint: '出品は無料。販売手数料は売れたときの10%です。',
+          hint: '出品は無料。販売手数料は売れたときの{{feePercent}}%です。',
         },
         escrow: {
           title: '代金はガレイチがお預かり',
@@ -42,7 +42,7 @@ export const myPageTranslations = defineTranslations({
         },
         alerts: {
           title: '探しているパーツを通知',
-          hint: '検索条件を保存すると、新しい出品をお知らせします。',
+          hint: '保存した条件に合う出品をお知らせします。',
         },
       },
     },
@@ -80,12 +80,12 @@ export const myPageTranslations = defineTranslations({
     },
     guest: {
       title: 'From your garage\nto the next rider',
-      signUp: 'Sign up for free',
+      signUp: 'Sign up',
       signIn: 'Sign in',
       benefits: {
         sell: {
           title: 'List in about two minutes',
-          hint: 'Listing is free. The fee is 10% when an item sells.',
+          hint: 'Listing is free. The fee is {{feePercent}}% when an item sells.',
         },
         escrow: {
           title: 'Gareichi holds the payment',

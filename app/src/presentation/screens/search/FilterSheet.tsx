@@ -46,6 +46,11 @@ export function FilterSheet({ isOpen, query, onApply, onClose }: FilterSheetProp
     onApply({ ...filters, q: query.q, sort: query.sort });
   });
 
+  function discardChanges(): void {
+    onClose();
+    reset(toFilterValues(query));
+  }
+
   const footer = (
     <Row gap="sm">
       <Button
@@ -58,7 +63,13 @@ export function FilterSheet({ isOpen, query, onApply, onClose }: FilterSheetProp
   );
 
   return (
-    <Sheet size="tall" title={t('filters.title')} isOpen={isOpen} onClose={onClose} footer={footer}>
+    <Sheet
+      size="tall"
+      title={t('filters.title')}
+      isOpen={isOpen}
+      onClose={discardChanges}
+      footer={footer}
+    >
       <BikeFilter control={control} />
       <Row gap="md" align="flex-start">
         {(['yearFrom', 'yearTo'] as const).map(name => (
@@ -67,6 +78,7 @@ export function FilterSheet({ isOpen, query, onApply, onClose }: FilterSheetProp
               control={control}
               name={name}
               label={t(`filters.${name}`)}
+              placeholder={t('filters.unlimited')}
               inputMode="numeric"
             />
           </Column>
@@ -80,6 +92,7 @@ export function FilterSheet({ isOpen, query, onApply, onClose }: FilterSheetProp
               name={name}
               label={t(`filters.${name}`)}
               prefix="¥"
+              placeholder={t('filters.unlimited')}
               inputMode="numeric"
             />
           </Column>

@@ -15,10 +15,6 @@ interface ActiveFilter {
   removal: SearchQuery;
 }
 
-function formatBound(price: number | undefined): string {
-  return price === undefined ? '' : formatYen(price);
-}
-
 /** Describes each filter that `query` sets. Keywords and the sort order are not filters. */
 export function useActiveFilters(query: SearchQuery): ActiveFilter[] {
   const { t } = useTranslation('search');
@@ -32,8 +28,17 @@ export function useActiveFilters(query: SearchQuery): ActiveFilter[] {
     yearFrom = null,
     yearTo = null,
   } = query;
-  const priceMin = formatBound(query.priceMin);
-  const priceMax = formatBound(query.priceMax);
+
+  function formatPrices({ priceMin, priceMax }: SearchQuery): string {
+    if (priceMin === undefined) {
+      return priceMax === undefined
+        ? ''
+        : t('filters.priceUpTo', { priceMax: formatYen(priceMax) });
+    }
+    return priceMax === undefined
+      ? t('filters.priceFrom', { priceMin: formatYen(priceMin) })
+      : t('filters.priceRange', { priceMin: formatYen(priceMin), priceMax: formatYen(priceMax) });
+  }
 
   return [
     {
@@ -53,7 +58,7 @@ export function useActiveFilters(query: SearchQuery): ActiveFilter[] {
       removal: { condition: undefined },
     },
     {
-      label: priceMin || priceMax ? t('filters.priceRange', { priceMin, priceMax }) : '',
+      label: formatPrices(query),
       removal: { priceMin: undefined, priceMax: undefined },
     },
     {
