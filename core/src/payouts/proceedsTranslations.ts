@@ -63,7 +63,7 @@ export const proceedsTranslations = defineTranslations({
       title: 'Payout',
       amount: 'Amount',
       all: 'All',
-      hint: `Each transfer costs ${PAYOUT_FEE} yen. The minimum is ${MIN_PAYOUT_AMOUNT} yen`,
+      hint: `${PAYOUT_FEE} yen per transfer. Minimum ${MIN_PAYOUT_AMOUNT} yen`,
       preview: '{{fee}} yen fee, you receive {{net}} yen',
       submit: 'Request payout',
       noBankAccount: NO_BANK_ACCOUNT_TEXT.en,

@@ -3,7 +3,7 @@ import { IN_FLIGHT_PAYOUT_STATUSES } from '@gareichi/core/payouts/payoutOptions'
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
-import { lockBalance } from './ledger';
+import { lockBalance, readBalance } from './ledger';
 import { balanceEntries, bankAccounts, payouts } from './tables';
 
 /** Reads the money that can block account deletion, and holds the balance lock until `tx` ends. */
@@ -21,14 +21,14 @@ export async function lockProceeds(
 
 /**
  * Forfeits a balance too small to withdraw and erases the saved bank account. Past payouts keep
- * their copy of the account, as accounting records.
+ * their copy of the account, as accounting records. `tx` must hold the lock of `lockProceeds`.
  */
 export async function closeProceeds(
   { clock }: ServerContext,
   tx: Transaction,
   userId: string,
 ): Promise<void> {
-  const balance = await lockBalance(tx, userId);
+  const balance = await readBalance(tx, userId);
   if (balance >= MIN_PAYOUT_AMOUNT) {
     throw new Error(`Cannot forfeit the withdrawable balance ${balance} of user ${userId}`);
   }

@@ -5,12 +5,12 @@ import { formatAccountNo, formatBankAndBranch } from '@gareichi/core/bank/format
 import type { Language } from '@gareichi/core/i18n/language';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authorization';
+import { lockActiveUser } from '../accounts/lockActiveUser';
 import { assertRecentSignIn } from '../accounts/recentSignIn';
 import type { ServerContext } from '../context';
 import type { QueryRunner, Transaction } from '../database/connection';
 import { notifyUser } from '../notifications/notifyUser';
 import { findBank, findBranch } from './bankDirectory';
-import { lockMember } from './ledger';
 import { bankAccounts } from './tables';
 
 const VISIBLE_DIGIT_COUNT = 3;
@@ -69,7 +69,7 @@ export async function saveBankAccount(
   account: BankAccountInput,
 ): Promise<void> {
   await context.db.transaction(async tx => {
-    await lockMember(tx, caller.id);
+    await lockActiveUser(tx, caller.id);
     const savedAccount = await findBankAccount(tx, caller.id);
     if (savedAccount) {
       assertRecentSignIn(caller);

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { users } from '../accounts/tables';
+import { lockActiveUser } from '../accounts/lockActiveUser';
 import type { ServerContext } from '../context';
 import type { QueryRunner, Transaction } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
@@ -20,14 +20,9 @@ export async function readBalance(db: QueryRunner, userId: string): Promise<numb
   return getOnlyRow(rows).balance;
 }
 
-/** Serializes one member's debits and bank account changes until `tx` ends. */
-export async function lockMember(tx: Transaction, userId: string): Promise<void> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
-}
-
-/** Returns the member's balance, which then cannot decrease until `tx` ends. */
+/** Every debit takes this lock, so the returned balance cannot decrease until `tx` ends. */
 export async function lockBalance(tx: Transaction, userId: string): Promise<number> {
-  await lockMember(tx, userId);
+  await lockActiveUser(tx, userId);
   return readBalance(tx, userId);
 }
 

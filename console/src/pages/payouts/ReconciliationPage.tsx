@@ -89,23 +89,23 @@ function ReconciliationPanel({ books }: { books: Reconciliation }): ReactNode {
         />
       )}
       <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
-        <SumTable
-          title={t('books.inflow')}
-          rows={[
-            { label: t('books.received'), amount: books.received },
-            { label: t('books.refundsMade'), amount: -books.refundsMade },
-          ]}
-        />
         <Stack>
           <SumTable
-            title={t('books.allocation')}
-            rows={ALLOCATION_KEYS.map(key => ({ label: t(`books.${key}`), amount: books[key] }))}
+            title={t('books.inflow')}
+            rows={[
+              { label: t('books.received'), amount: books.received },
+              { label: t('books.refundsMade'), amount: -books.refundsMade },
+            ]}
           />
           <SumTable
             title={t('books.fees')}
             rows={FEE_KEYS.map(key => ({ label: t(`books.${key}`), amount: books.fees[key] }))}
           />
         </Stack>
+        <SumTable
+          title={t('books.allocation')}
+          rows={ALLOCATION_KEYS.map(key => ({ label: t(`books.${key}`), amount: books[key] }))}
+        />
       </SimpleGrid>
     </>
   );

@@ -111,6 +111,7 @@ function DirectorySearch({
             )}
             renderItem={renderChoice}
             keyExtractor={(choice: DirectoryChoice) => choice.code}
+            contentContainerStyle={styles.list}
             keyboardShouldPersistTaps="handled"
             ListEmptyComponent={
               <AppText color="muted" style={styles.section}>
@@ -125,5 +126,6 @@ function DirectorySearch({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  list: { paddingHorizontal: spacing.xs },
   section: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 }));

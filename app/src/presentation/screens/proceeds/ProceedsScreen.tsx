@@ -2,7 +2,7 @@ import { type Payout, type Proceeds, proceedsRoutes } from '@gareichi/core/api/p
 import { type PayoutAmounts, previewPayout } from '@gareichi/core/payouts/payoutAmount';
 import { getPayoutBlocker, PROCEEDS_POLL_INTERVAL_MS } from '@gareichi/core/payouts/payoutWindow';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -86,6 +86,11 @@ function ProceedsOverview({
   const [isConfirming, setIsConfirming] = useState(false);
   const { amounts, error } = previewPayout(amountText, proceeds.balance, useLanguage());
   const blocker = getPayoutBlocker(serverNow, useIsOnline());
+
+  // Only the balance is polled. A change of it means that the history has a new row.
+  useEffect(() => {
+    void cache.invalidate([proceedsRoutes.listHistory]);
+  }, [cache, proceeds.balance]);
 
   function submitAmount(): void {
     setHasSubmitted(true);
