@@ -61,6 +61,19 @@ export class SellFlow {
     await this.chooseOption('Ships from', 'Tokyo');
   }
 
+  /** Goes from the photos of a complete draft to its preview. */
+  async openPreview(): Promise<void> {
+    await this.getButton('Next').click();
+    await this.getInput('Item name').waitFor();
+    await this.getButton('Next').click();
+  }
+
+  async updateListing(): Promise<void> {
+    await this.openPreview();
+    await this.getButton('Update').click();
+    await expect(this.screen.getByText('Listing updated')).toBeVisible();
+  }
+
   /** Goes from valid details through the preview to the outcome. */
   async publishDetails(): Promise<void> {
     await this.getButton('Next').click();

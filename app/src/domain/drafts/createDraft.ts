@@ -2,7 +2,13 @@ import type { Listing } from '@gareichi/core/api/listingRoutes';
 import { shippingSchema, type Shipping } from '@gareichi/core/api/sellRoutes';
 import { formatInteger } from '@gareichi/core/money/formatYen';
 import { createUuid } from '../createUuid';
-import { DRAFT_VERSION, hasSpecificBike, type Draft, type DraftFields } from './draft';
+import {
+  DEFAULT_SHIPPING,
+  DRAFT_VERSION,
+  hasSpecificBike,
+  type Draft,
+  type DraftFields,
+} from './draft';
 
 const BLANK_FIELDS: DraftFields = {
   name: '',
@@ -15,10 +21,7 @@ const BLANK_FIELDS: DraftFields = {
   condition: null,
   price: '',
   description: '',
-  shippingPayer: 'seller',
-  shippingMethod: null,
-  shipFrom: null,
-  daysToShip: '2-3',
+  ...DEFAULT_SHIPPING,
 };
 
 export type DraftIdentity = Pick<Draft, 'id' | 'ownerId'>;

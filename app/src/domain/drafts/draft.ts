@@ -1,5 +1,6 @@
 import { photoSchema } from '@gareichi/core/api/mediaRoutes';
 import { PREFECTURES } from '@gareichi/core/geography/prefectures';
+import { getOptionIds } from '@gareichi/core/i18n/options';
 import { priceInputSchema } from '@gareichi/core/listings/listingInput';
 import {
   CATEGORY_IDS,
@@ -32,6 +33,13 @@ const draftFieldsSchema = z.object({
 });
 export type DraftFields = z.infer<typeof draftFieldsSchema>;
 export type DraftFieldName = keyof DraftFields;
+
+export const DEFAULT_SHIPPING = {
+  shippingPayer: 'seller',
+  shippingMethod: null,
+  shipFrom: null,
+  daysToShip: '2-3',
+} as const satisfies Partial<DraftFields>;
 
 const draftPhotoSchema = z.object({
   /** Changes when the photo is rotated or replaced, so results for the old pixels are ignored. */
@@ -100,4 +108,8 @@ export function getDraftPrice({ price }: DraftFields): number | undefined {
 
 export function hasSpecificBike({ bikeMaker, bikeModel }: DraftFields): boolean {
   return bikeMaker !== UNIVERSAL_FITMENT && (bikeMaker !== '' || bikeModel !== '');
+}
+
+export function hasDefaultShipping(fields: DraftFields): boolean {
+  return getOptionIds(DEFAULT_SHIPPING).every(name => fields[name] === DEFAULT_SHIPPING[name]);
 }

@@ -1,6 +1,13 @@
 import type { Photo } from '@gareichi/core/api/mediaRoutes';
+import type { Shipping } from '@gareichi/core/api/sellRoutes';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Draft, DraftPhoto, DraftStep, PublishFailure } from './draft';
+import {
+  hasDefaultShipping,
+  type Draft,
+  type DraftPhoto,
+  type DraftStep,
+  type PublishFailure,
+} from './draft';
 import { editDraft, type DraftEdit } from './editDraft';
 
 export type DraftsById = Record<string, Draft>;
@@ -50,6 +57,17 @@ export const draftsSlice = createSlice({
     },
     pickerToggled(drafts, { payload }: DraftAction<{ isPickerOpen: boolean }>) {
       updateDraft(drafts, payload.draftId, { isPickerOpen: payload.isPickerOpen });
+    },
+    /** Fills the drafts that were opened before the first download of `shipping`. */
+    lastShippingDownloaded(
+      drafts,
+      { payload }: PayloadAction<{ ownerId: string; shipping: Shipping }>,
+    ) {
+      for (const draft of Object.values(drafts)) {
+        if (draft.ownerId === payload.ownerId && hasDefaultShipping(draft.fields)) {
+          Object.assign(draft.fields, payload.shipping);
+        }
+      }
     },
 
     photoConverted(drafts, { payload }: PhotoAction<{ fileName: string }>) {

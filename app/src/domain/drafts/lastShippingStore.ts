@@ -1,6 +1,7 @@
 import { sellRoutes, shippingSchema, type Shipping } from '@gareichi/core/api/sellRoutes';
 import { parseStoredJson } from '../parseStoredJson';
 import type { DraftContext } from './draftContext';
+import { draftActions } from './draftsSlice';
 import { canSendAsOwner } from './sendAsOwner';
 
 function getShippingKey(userId: string): string {
@@ -35,6 +36,9 @@ export class LastShippingStore {
       const { shipping } = await this.context.api.call(sellRoutes.getLastShipping);
       if (shipping !== null) {
         await this.saveShipping(userId, shipping);
+        this.context.store.dispatch(
+          draftActions.lastShippingDownloaded({ ownerId: userId, shipping }),
+        );
       }
     }
   }

@@ -9,7 +9,7 @@ import { SpringPressable } from '../common/SpringPressable';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
 /** Clears the tab bar and the tallest sticky footer. */
-const TOAST_BOTTOM_OFFSET = 108;
+const TOAST_BOTTOM_OFFSET = 168;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);

@@ -63,7 +63,7 @@ export const sellTranslations = defineTranslations({
     },
     details: {
       namePlaceholder: '例）ヨシムラ CB400SF NC42 マフラー',
-      nameHint: 'ブランド・車種・型式・部品名から、下の項目の候補を表示します',
+      nameHint: '車種や部品名から、下の項目の候補を表示します',
       suggestionsTitle: '商品名からの候補',
       acceptSuggestions: 'まとめて入力',
       whichCategory: 'カテゴリーはどれですか？',
@@ -198,7 +198,7 @@ export const sellTranslations = defineTranslations({
       importFailed: "The photo couldn't be added. Check the free space on your phone",
     },
     details: {
-      namePlaceholder: 'e.g. Yoshimura CB400SF NC42 exhaust',
+      namePlaceholder: 'e.g. CB400SF NC42 exhaust',
       nameHint: 'Name the brand, bike and part, and we suggest the fields below',
       suggestionsTitle: 'Suggested from the name',
       acceptSuggestions: 'Fill in',

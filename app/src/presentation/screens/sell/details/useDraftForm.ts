@@ -33,6 +33,7 @@ interface FieldBinding {
 interface TextFieldBinding extends FieldBinding {
   value: string;
   onChangeText: (text: string) => void;
+  onFocus: () => void;
   onBlur: () => void;
 }
 
@@ -76,6 +77,8 @@ export function useDraftForm({ id, fields }: Draft): DraftForm {
         setActiveFieldName(name);
         setFields({ [name]: text });
       },
+      // Scrolling the field to the top keeps it, and the figures beneath it, above the keyboard.
+      onFocus: () => fieldHandles.get(name)?.focus(),
       onBlur: () => setActiveFieldName(null),
     };
   }

@@ -71,7 +71,7 @@ export function PhotosStep({ draft }: { draft: Draft }): ReactElement {
         )
       }
     >
-      <Column gap="sm" style={styles.photos}>
+      <Column gap="sm" style={!hasPhotos && styles.emptyState}>
         <Row justify="space-between">
           <AppText variant="chip" bold color="label">
             {t('photos.heading')}
@@ -124,4 +124,4 @@ export function PhotosStep({ draft }: { draft: Draft }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ photos: { flexGrow: 1 } });
+const styles = StyleSheet.create({ emptyState: { flexGrow: 1 } });
