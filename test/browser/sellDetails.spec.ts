@@ -113,7 +113,7 @@ test('the bike picker takes a maker and a model that it does not know', async ({
 }) => {
   const flow = await openSell();
   await flow.openDetails();
-  await flow.getButton('Fits').click();
+  await flow.getButton('Fits Choose a maker and model').click();
   const searchInput = page.getByRole('dialog').getByRole('textbox');
 
   await searchInput.fill('Bimota');

@@ -63,7 +63,8 @@ test('dragging a photo reorders the listing', async ({ page, seller, openSell, g
 
   await flow.getTiles().last().hover();
   await page.mouse.down();
-  await expect(flow.getTiles().last()).toHaveCSS('pointer-events', 'none');
+  // The cell grows once the long press has lifted it.
+  await expect(flow.getTiles().last().locator('..')).toHaveCSS('transform', /^matrix\(1\.08/);
   await page.mouse.move((coverBox?.x ?? 0) + 50, (coverBox?.y ?? 0) + 50, { steps: 5 });
   await page.mouse.up();
   await flow.updateListing();

@@ -4,7 +4,9 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const LONG_PRESS_MS = 250;
+const DRAG_DELAY_MS = 300;
+/** A press inside the cell counts as long just before its drag starts. */
+export const LONG_PRESS_MS = DRAG_DELAY_MS - 75;
 const DRAGGED_SCALE = 1.08;
 const TIMING_CONFIG = { duration: 180 };
 
@@ -38,7 +40,7 @@ export function DraggableCell({
   const { x, y } = position;
 
   const gesture = usePanGesture({
-    activateAfterLongPress: LONG_PRESS_MS,
+    activateAfterLongPress: DRAG_DELAY_MS,
     onActivate: () => {
       dragPosition.set(origin);
       scheduleOnRN(onDrag, origin);

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { PhotoView } from '../../../../domain/drafts/draftSelectors';
@@ -64,20 +64,15 @@ export function PhotoGrid({ photos, onSelect, onDelete, onMove }: PhotoGridProps
           onDrag={position => handleDrag(index, position)}
           onDrop={position => handleDrop(index, position)}
         >
-          <View style={[StyleSheet.absoluteFill, index === draggedIndex && styles.dragged]}>
-            <PhotoTile
-              photo={photo}
-              index={displayedPhotos.indexOf(photo)}
-              photoCount={photos.length}
-              onPress={() => onSelect(index)}
-              onDelete={() => onDelete(index)}
-            />
-          </View>
+          <PhotoTile
+            photo={photo}
+            index={displayedPhotos.indexOf(photo)}
+            photoCount={photos.length}
+            onPress={() => onSelect(index)}
+            onDelete={() => onDelete(index)}
+          />
         </DraggableCell>
       ))}
     </View>
   );
 }
-
-// Releasing a dragged tile must not also press it.
-const styles = StyleSheet.create({ dragged: { pointerEvents: 'none' } });

@@ -11,6 +11,7 @@ import { SpringPressable } from '../../../components/common/SpringPressable';
 import { PhotoBadge } from '../../../components/listing/PhotoBadge';
 import { createStyles } from '../../../theme/createStyles';
 import { ProgressBar } from '../ProgressBar';
+import { LONG_PRESS_MS } from './DraggableCell';
 
 interface PhotoTileProps {
   photo: PhotoView;
@@ -37,6 +38,9 @@ export function PhotoTile({
       <SpringPressable
         label={`${t('listing:photo', { position: index + 1, total: photoCount })}, ${statusLabel}`}
         onPress={() => onPress()}
+        // With a long-press handler, releasing a dragged tile does not also press it.
+        onLongPress={() => undefined}
+        delayLongPress={LONG_PRESS_MS}
         style={styles.tile}
       >
         <Photo uri={photo.url} label={null} style={StyleSheet.absoluteFill} />
