@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
+import { PaymentProcessorError } from './paymentProcessor';
 
 const MAX_CONCURRENCY = 4;
 
@@ -12,9 +13,10 @@ export async function processEach<Row extends { id: string }>(
   const limit = pLimit(MAX_CONCURRENCY);
   await Promise.all(
     rows.map(row =>
-      limit(processRow, row).catch((err: unknown) =>
-        logger.error({ err, rowId: row.id }, 'Scheduled work failed for a row'),
-      ),
+      limit(processRow, row).catch((err: unknown) => {
+        const level = err instanceof PaymentProcessorError ? 'warn' : 'error';
+        logger[level]({ err, rowId: row.id }, 'Scheduled work failed for a row');
+      }),
     ),
   );
 }

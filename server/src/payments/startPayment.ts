@@ -57,11 +57,12 @@ export async function startPayment(
 
   await context.db.transaction(async tx => {
     const order = await lockOrder(tx, orderId);
-    await tx
+    const updatedAttempts = await tx
       .update(paymentAttempts)
       .set({ processorRef, instructions })
-      .where(eq(paymentAttempts.id, attemptId));
-    if (order.status === 'cancelled') {
+      .where(eq(paymentAttempts.id, attemptId))
+      .returning();
+    if (order.status === 'cancelled' || getOnlyRow(updatedAttempts).status === 'closed') {
       return;
     }
     const isFirstAttempt = order.paymentRef === null;

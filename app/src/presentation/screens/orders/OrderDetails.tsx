@@ -5,8 +5,9 @@ import { REFUND_STATUS_LABELS, type RefundStatus } from '@gareichi/core/orders/o
 import { PAY_AT_LABELS, PAYMENT_METHOD_LABELS } from '@gareichi/core/orders/paymentOptions';
 import { getTrackingUrl } from '@gareichi/core/orders/tracking';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type ViewInstance } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Card } from '../../components/common/Card';
@@ -16,10 +17,12 @@ import { joinLabels } from '../../components/common/joinLabels';
 import { SpringPressable } from '../../components/common/SpringPressable';
 import { ValueRow } from '../../components/common/ValueRow';
 import { Notice } from '../../components/feedback/Notice';
+import { ScrollToViewContext } from '../../components/layout/ScrollBody';
 import { Column, Row } from '../../components/layout/Stack';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Tone } from '../../theme/colors';
+import { createStyles } from '../../theme/createStyles';
 import { AddressLines } from '../addresses/AddressLines';
 import { BuyerAmounts } from './BuyerAmounts';
 import { DisputeAction } from './DisputeAction';
@@ -36,8 +39,26 @@ const REFUND_TONES: Record<RefundStatus, Tone> = {
 
 export function OrderDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('order');
+  const navigation = useAppNavigation();
+  const styles = useStyles();
+  const scrollToView = use(ScrollToViewContext);
+  const containerRef = useRef<ViewInstance>(null);
+
+  // Brings the next step into view whenever it changes.
+  useEffect(() => {
+    if (containerRef.current) {
+      scrollToView?.(containerRef.current);
+    }
+  }, [scrollToView, order.status, order.disputedAt]);
+
   return (
-    <Column gap="gutter">
+    <View ref={containerRef} collapsable={false} style={styles.container}>
+      <SpringPressable
+        label={order.itemName}
+        onPress={() => navigation.navigate('ListingDetail', { listingId: order.listingId })}
+      >
+        <ItemSummary name={order.itemName} item={order} />
+      </SpringPressable>
       <NextStepCard order={order} />
       {order.refunds.map(refund => (
         <RefundNotice key={refund.id} refund={refund} />
@@ -55,7 +76,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
       <AppText variant="caption" color="muted" align="center" selectable>
         {t('amounts.orderId', { orderId: order.id })}
       </AppText>
-    </Column>
+    </View>
   );
 }
 
@@ -109,12 +130,6 @@ function SummaryCard({ order }: { order: Order }): ReactElement {
 
   return (
     <Card title={t('amounts.title')}>
-      <SpringPressable
-        label={order.itemName}
-        onPress={() => navigation.navigate('ListingDetail', { listingId: order.listingId })}
-      >
-        <ItemSummary name={order.itemName} item={order} />
-      </SpringPressable>
       {order.role === 'buyer' ? (
         <>
           <ValueRow label={t('amounts.method')} value={methodLabel[language]} />
@@ -149,3 +164,5 @@ function SummaryCard({ order }: { order: Order }): ReactElement {
     </Card>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ container: { gap: spacing.gutter } }));

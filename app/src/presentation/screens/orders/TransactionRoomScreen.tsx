@@ -87,7 +87,7 @@ export function TransactionRoomScreen({
   }
   return (
     <Screen
-      title={t('title')}
+      title={order.itemName}
       header={tabs}
       body="fixed"
       footer={

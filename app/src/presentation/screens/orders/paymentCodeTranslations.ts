@@ -4,7 +4,7 @@ export const paymentCodeTranslations = defineTranslations({
   ja: {
     title: 'お支払い番号',
     heading: '購入を受け付けました',
-    message: '期限までにお支払いください。入金を確認したらお知らせします。',
+    message: '期限までにお支払いください。\n入金を確認したらお知らせします。',
     amount: 'お支払い金額',
     institutionCode: '収納機関番号',
     paymentCode: 'お支払い番号（お客様番号）',

@@ -18,7 +18,7 @@ interface AddressChooserProps {
   onSelect: (addressId: string | null) => void;
 }
 
-export function formatAddressLine({ postalCode, prefecture, line1, line2 }: Address): string {
+function formatAddressLine({ postalCode, prefecture, line1, line2 }: Address): string {
   return [formatPostalCode(postalCode), prefecture + line1, line2].filter(Boolean).join(' ');
 }
 

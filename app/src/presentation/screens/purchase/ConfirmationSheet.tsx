@@ -17,9 +17,9 @@ import { Sheet } from '../../components/layout/Sheet';
 import { Column } from '../../components/layout/Stack';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
+import { AddressLines } from '../addresses/AddressLines';
 import { BuyerAmounts } from '../orders/BuyerAmounts';
 import { ItemSummary } from '../orders/ItemSummary';
-import { formatAddressLine } from './AddressChooser';
 
 /** What the buyer reviews. A refetch of the listing does not alter it. */
 export interface ReviewedPurchase {
@@ -92,10 +92,13 @@ export function ConfirmationSheet({
             days: DAYS_TO_SHIP_LABELS[listing.daysToShip][language],
           })}
         />
+        <ValueRow
+          label={t('confirmation.shippingCost')}
+          value={t(`confirmation.shippingPayer.${listing.shippingPayer}`)}
+        />
         <Column>
           <AppText color="muted">{t('address.title')}</AppText>
-          <AppText bold>{address.name}</AppText>
-          <AppText>{formatAddressLine(address)}</AppText>
+          <AddressLines address={address} />
         </Column>
       </Column>
       <AppText variant="caption" color="muted">

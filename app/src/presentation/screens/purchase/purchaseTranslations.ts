@@ -6,7 +6,7 @@ export const purchaseTranslations = defineTranslations({
     address: { title: 'お届け先', change: '変更', add: 'お届け先を追加' },
     method: {
       title: '支払い方法',
-      cardHint: '購入確定後、決済ページでカード情報を入力します',
+      cardHint: '確定後に決済ページへ進みます',
       konbiniHint: '{{dayCount}}日以内に現金でお支払いください',
       noFee: '手数料なし',
       payAt: '支払い場所',
@@ -17,13 +17,15 @@ export const purchaseTranslations = defineTranslations({
       familyNameKana: 'セイ（カナ）',
       givenNameKana: 'メイ（カナ）',
     },
-    escrow: '代金は取引が完了するまでガレイチがお預かりします。',
+    escrow: '代金は取引完了まで事務局がお預かりします。',
     review: '購入内容を確認する',
     confirmation: {
       title: '最終確認',
       payBy: '支払い時期',
       cardTiming: '購入確定後すぐ',
       konbiniTiming: '{{dayCount}}日以内',
+      shippingCost: '送料',
+      shippingPayer: { seller: '商品代金に含む', buyer: '受け取り時に別途支払い' },
       shipsIn: '発送の目安',
       afterPayment: '支払い後{{days}}',
       terms:
@@ -43,7 +45,7 @@ export const purchaseTranslations = defineTranslations({
     address: { title: 'Ship to', change: 'Change', add: 'Add an address' },
     method: {
       title: 'Payment method',
-      cardHint: 'Enter your card on the payment page after you confirm',
+      cardHint: 'Enter it after you confirm',
       konbiniHint: 'Pay in cash within {{dayCount}} days',
       noFee: 'No fee',
       payAt: 'Where to pay',
@@ -61,6 +63,8 @@ export const purchaseTranslations = defineTranslations({
       payBy: 'Payment due',
       cardTiming: 'Right away',
       konbiniTiming: 'Within {{dayCount}} days',
+      shippingCost: 'Shipping cost',
+      shippingPayer: { seller: 'Included', buyer: 'Extra, on delivery' },
       shipsIn: 'Ships',
       afterPayment: '{{days}} after payment',
       terms:
