@@ -2,7 +2,7 @@ import { MAX_PAGE_SIZE } from '@gareichi/core/api/pagination';
 import type { SearchSort } from '@gareichi/core/api/searchRoutes';
 import type { CategoryId, ListingStatus } from '@gareichi/core/listings/listingOptions';
 import { eq, type SQL, sql } from 'drizzle-orm';
-import type { Database } from '../database/connection';
+import type { QueryRunner } from '../database/connection';
 import { definePreparedQuery } from '../database/preparedQuery';
 import { listingSummaryColumns } from '../listings/listingSummary';
 import { type ListingRow, listings } from '../listings/tables';
@@ -67,7 +67,7 @@ function inlineNumber(value: number): SQL {
   return sql`${value}`.inlineParams();
 }
 
-function prepareStatements(db: Database, sort: SearchSort): SearchStatements {
+function prepareStatements(db: QueryRunner, sort: SearchSort): SearchStatements {
   const sortColumn = sort === 'newest' ? searchDocuments.publishedAtMs : searchDocuments.price;
   const [direction, comparison] = sort === 'price_asc' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
   const keyColumns = sql`listing_id, ${sortColumn} as sort_key, sequence`;

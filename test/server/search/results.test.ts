@@ -168,17 +168,20 @@ describe('paging', () => {
     );
   });
 
-  describe.each([{}, { q: 'マフラー' }])('with %j', query => {
-    test.each([
-      ['newest', [4, 3, 2, 1, 0]],
-      ['price_asc', [3, 0, 2, 4, 1]],
-      ['price_desc', [1, 4, 2, 0, 3]],
-    ] as const)('%s returns each listing once, through ties', async (sort, expectedOrder) => {
-      expect(await readPages({ ...query, sort, limit: 2 })).toEqual(
-        expectedOrder.map(index => listingIds[index]),
-      );
-    });
-  });
+  describe.each<SearchParameters>([{}, { q: 'マフラー' }, { category: 'exhaust' }])(
+    'with %j',
+    query => {
+      test.each([
+        ['newest', [4, 3, 2, 1, 0]],
+        ['price_asc', [3, 0, 2, 4, 1]],
+        ['price_desc', [1, 4, 2, 0, 3]],
+      ] as const)('%s returns each listing once, through ties', async (sort, expectedOrder) => {
+        expect(await readPages({ ...query, sort, limit: 2 })).toEqual(
+          expectedOrder.map(index => listingIds[index]),
+        );
+      });
+    },
+  );
 
   test('a listing published between pages shifts nothing', async () => {
     const firstPage = await guest.call(searchRoutes.searchListings, { query: { limit: 3 } });
