@@ -9,6 +9,7 @@ import { KomojuProcessor } from '@gareichi/server/payments/komoju/komojuProcesso
 import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import type { Hono } from 'hono';
+import { secureHeaders } from 'hono/secure-headers';
 import type { FakeKomoju } from '../komoju/fakeKomoju';
 import { getFakeKomojuSettings, mountFakeKomoju } from '../komoju/startFakeKomoju';
 import { DEV_OPERATOR_BANK } from './devOperatorBank';
@@ -40,6 +41,13 @@ export interface DevServer extends StandIns {
   context: ServerContext;
   komoju: FakeKomoju;
   close: () => Promise<void>;
+}
+
+/** The app preview and the dev pages run scripts and post forms, which the default policy forbids. */
+function relaxContentSecurityPolicy(app: Hono): void {
+  for (const path of ['/app/*', '/dev/*']) {
+    app.use(path, secureHeaders({ contentSecurityPolicy: { frameAncestors: ["'self'"] } }));
+  }
 }
 
 function mountBrowserApp(app: Hono, directory: string): void {
@@ -79,6 +87,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   };
   const server = await createServer({ ...services, ...options.overrideServices?.(services) });
 
+  relaxContentSecurityPolicy(server.app);
   const komoju = await mountFakeKomoju(server.app, {
     pool: server.context.db.$client,
     clock: standIns.clock,

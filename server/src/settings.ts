@@ -1,14 +1,18 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { operatorBankSettingsSchema } from './proceeds/operatorBank';
 import { SettingsError } from './settingsError';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const httpUrlSchema = z
+  .url({ protocol: /^https?$/, abort: true })
+  // fetch rejects such a URL with an error that quotes it, which would put the password in the log.
+  .refine(url => !new URL(url).username && !new URL(url).password, 'must not contain credentials');
 
 export const DEFAULT_CASH_PAYMENT_CAPS = { store: 299_999, atm: 999_999 };
 
 export const settingsSchema = z.object({
   DATABASE_URL: z.string(),
-  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: httpUrlSchema.transform(url => new URL(url).origin),
   TOKEN_SECRET: z.string().min(32),
@@ -30,6 +34,15 @@ export const settingsSchema = z.object({
   STORE_PAYMENT_CAP: z.coerce.number().int().positive().default(DEFAULT_CASH_PAYMENT_CAPS.store),
   ATM_PAYMENT_CAP: z.coerce.number().int().positive().default(DEFAULT_CASH_PAYMENT_CAPS.atm),
 });
+export type Settings = z.output<typeof settingsSchema>;
+
+/** Returns the process's environment, completed by `.env` in the working directory if it exists. */
+export function loadEnvironment(): NodeJS.ProcessEnv {
+  if (existsSync('.env')) {
+    process.loadEnvFile('.env');
+  }
+  return process.env;
+}
 
 /** Parses `environment` with `schema`. An empty variable counts as unset. */
 export function readSettings<Schema extends z.ZodType>(

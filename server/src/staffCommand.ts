@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { setStaffRole } from './accounts/staffRole';
 import { connectDatabase } from './database/connection';
 import { createLogger } from './logger';
-import { readSettings, settingsSchema } from './settings';
+import { loadEnvironment, readSettings, settingsSchema } from './settings';
 import { exitOnSettingsError, SettingsError } from './settingsError';
 
 const argumentsSchema = z.tuple([z.enum(['grant', 'revoke']), emailSchema]);
@@ -14,7 +14,7 @@ async function runStaffCommand(): Promise<void> {
     throw new SettingsError('Usage: npm run staff -- <grant|revoke> <email>');
   }
   const [action, email] = commandArguments.data;
-  const settings = readSettings(settingsSchema.pick({ DATABASE_URL: true }), process.env);
+  const settings = readSettings(settingsSchema.pick({ DATABASE_URL: true }), loadEnvironment());
 
   const db = await connectDatabase(settings.DATABASE_URL, createLogger('error'));
   const isUpdated = await setStaffRole(db, email, action === 'grant');

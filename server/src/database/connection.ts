@@ -1,10 +1,14 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { SettingsError } from '../settingsError';
+import { getOnlyRow } from './rows';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
+/** Releases the row locks of a server that lost its network in the middle of a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -17,11 +21,36 @@ export function toUnreachableDatabaseError(cause: NodeJS.ErrnoException): Settin
   );
 }
 
+/**
+ * Replaces Drizzle's `transaction` on a pool, which never releases its connection if BEGIN fails
+ * (0.45). Each connection dropped at that moment would shrink the pool until no query could run.
+ */
+function createTransactionRunner(pool: Pool): Database['transaction'] {
+  const databaseByClient = new WeakMap<PoolClient, NodePgDatabase>();
+  return async (task, config) => {
+    const client = await pool.connect();
+    try {
+      const db = databaseByClient.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
+      databaseByClient.set(client, db);
+      return await db.transaction(task, config);
+    } finally {
+      client.release();
+    }
+  };
+}
+
+async function readServerEncoding(pool: Pool): Promise<string> {
+  const { rows } = await pool.query<{ server_encoding: string }>('show server_encoding');
+  return getOnlyRow(rows).server_encoding;
+}
+
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
   });
   // A dropped connection emits 'error' on its client and, if idle, on the pool. Without both
   // listeners Node would end the process.
@@ -30,10 +59,15 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   );
   pool.on('error', () => logger.debug('Removed a broken idle connection from the pool'));
 
-  await pool.query('select 1').catch((error: Error) => {
+  const encoding = await readServerEncoding(pool).catch((error: Error) => {
     throw toUnreachableDatabaseError(error);
   });
-  return drizzle({ client: pool, casing: 'snake_case' });
+  if (encoding !== 'UTF8') {
+    throw new SettingsError(`The database at DATABASE_URL has encoding ${encoding}, not UTF8.`);
+  }
+  const db = drizzle({ client: pool, ...DRIZZLE_OPTIONS });
+  db.transaction = createTransactionRunner(pool);
+  return db;
 }
 
 /** Runs `task` while no other server that shares the database is starting. */

@@ -1,12 +1,15 @@
 import type { RouteContract } from '@gareichi/core/api/routeContract';
 import { RequestError } from '@gareichi/core/errors/requestError';
 import { type Context, Hono } from 'hono';
-import { routePath } from 'hono/route';
+import { compress } from 'hono/compress';
 import type { ServerContext } from '../context';
 import type { Feature } from '../feature';
+import { mountHealthChecks } from './healthChecks';
 import { mountRoute } from './mountRoute';
 import { createOpenApiDocument } from './openApi';
+import { logRequests } from './requestLog';
 import { getRequestLanguage } from './requestParsing';
+import { setSecurityHeaders } from './securityHeaders';
 
 export function sendError(c: Context, error: RequestError): Response {
   return c.json(error.toBody(getRequestLanguage(c)), error.status);
@@ -27,8 +30,10 @@ export function createHttpApp(context: ServerContext, features: Feature[]): Hono
   const app = new Hono();
   let openApiDocument: object | undefined;
 
-  app.get('/health', c => c.json({ status: 'ok' }));
-  app.get('/openapi.json', c =>
+  // Health checks precede the middleware, so that polling does not fill the log.
+  mountHealthChecks(app, context);
+  app.use(logRequests(context.logger), setSecurityHeaders(context.config));
+  app.get('/openapi.json', compress(), c =>
     c.json((openApiDocument ??= createOpenApiDocument(context.config.publicUrl))),
   );
 
@@ -40,15 +45,8 @@ export function createHttpApp(context: ServerContext, features: Feature[]): Hono
   }
 
   app.notFound(c => sendError(c, new RequestError('not_found')));
-  app.onError((error, c) => {
-    if (error instanceof RequestError) {
-      return sendError(c, error);
-    }
-    context.logger.error(
-      { err: error, method: c.req.method, route: routePath(c) },
-      'Request failed',
-    );
-    return sendError(c, new RequestError('internal_error'));
-  });
+  app.onError((error, c) =>
+    sendError(c, error instanceof RequestError ? error : new RequestError('internal_error')),
+  );
   return app;
 }

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { Caller } from '../accounts/authorization';
 import type { ServerContext } from '../context';
 import type { ParsedRequest } from './requestParsing';
+import type { UploadedFile } from './uploads';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
@@ -12,14 +13,17 @@ export interface RouteRequest<Route extends RouteContract> {
   params: Parsed<Route['params']>;
   query: Parsed<Route['query']>;
   body: Parsed<Route['body']>;
-  file: Route['upload'] extends object ? File : undefined;
+  file: Route['upload'] extends object ? UploadedFile : undefined;
   idempotencyKey: string | undefined;
   language: Language;
 }
 
 export interface RouteImplementation {
   contract: RouteContract;
-  handle: (request: ParsedRequest & { caller: Caller | null }, context: ServerContext) => unknown;
+  handle: (
+    request: ParsedRequest & { caller: Caller | null; file?: UploadedFile },
+    context: ServerContext,
+  ) => unknown;
 }
 
 type HandlerResult<Route extends RouteContract> = z.input<Route['response']>;

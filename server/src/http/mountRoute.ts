@@ -1,40 +1,26 @@
-import { fileResponseSchema, type RouteContract } from '@gareichi/core/api/routeContract';
+import type { RouteContract } from '@gareichi/core/api/routeContract';
 import { RequestError } from '@gareichi/core/errors/requestError';
-import type { Context, Hono, MiddlewareHandler } from 'hono';
+import type { Handler, Hono, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-import { createMiddleware } from 'hono/factory';
 import { authorizeCaller, type Caller } from '../accounts/authorization';
 import type { ServerContext } from '../context';
 import type { RouteImplementation } from './implementRoute';
 import { parseRequest } from './requestParsing';
+import { createResponse } from './responses';
+import { withUploadedFile } from './uploads';
 
-const MAX_JSON_BODY_BYTES = 512 * 1024;
-const MULTIPART_OVERHEAD_BYTES = 4096;
+export const MAX_JSON_BODY_BYTES = 512 * 1024;
 
-export function limitBodySize(
-  upload?: RouteContract['upload'],
-  maxBodyBytes = MAX_JSON_BODY_BYTES,
-): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: upload ? upload.maxBytes + MULTIPART_OVERHEAD_BYTES : maxBodyBytes,
-    onError() {
-      throw new RequestError(upload?.tooLargeCode ?? 'body_too_large');
-    },
-  });
+interface RouteEnvironment {
+  Variables: { caller: Caller | null };
 }
 
-function createResponse(c: Context, contract: RouteContract, result: unknown): Response {
-  if (contract.response === fileResponseSchema) {
-    const { bytes, contentType, fileName } = fileResponseSchema.parse(result);
-    return c.body(new Uint8Array(bytes), 200, {
-      'Cache-Control': 'no-store',
-      'Content-Type': contentType,
-      'Content-Disposition': `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
-    });
-  }
-  // Parsing removes every field that the contract does not declare.
-  return c.json(contract.response.parse(result), contract.status ?? 200, {
-    'Cache-Control': 'no-store',
+export function limitBodySize(maxBodyBytes = MAX_JSON_BODY_BYTES): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBodyBytes,
+    onError() {
+      throw new RequestError('body_too_large');
+    },
   });
 }
 
@@ -42,28 +28,31 @@ export function toHonoPath({ path }: RouteContract): string {
   return path.replace(/\{(\w+)\}/g, ':$1');
 }
 
-/** Registers a route that checks the caller, then the body's size, then the input. */
+/**
+ * Registers a route that checks the caller, then the body's size, then the input. A route whose
+ * contract declares no body never reads one.
+ */
 export function mountRoute(
   app: Hono,
   context: ServerContext,
   { contract, handle }: RouteImplementation,
 ): void {
-  const authorize = createMiddleware<{ Variables: { caller: Caller | null } }>(async (c, next) => {
+  const authorize: MiddlewareHandler<RouteEnvironment> = async (c, next) => {
     c.set('caller', await authorizeCaller(context, contract.access, c.req.header('Authorization')));
     await next();
-  });
-  const honoPath = toHonoPath(contract);
-  const limitBody = limitBodySize(contract.upload, contract.maxBodyBytes);
+  };
+  const respond: Handler<RouteEnvironment> = async c => {
+    const request = { ...(await parseRequest(c, contract)), caller: c.get('caller') };
+    const result = contract.upload
+      ? await withUploadedFile(c, contract.upload, file => handle({ ...request, file }, context))
+      : await handle(request, context);
+    return createResponse(c, contract, result);
+  };
 
-  app.on(contract.method, honoPath, authorize, limitBody, async c => {
-    const request = await parseRequest(c, contract);
-    if (contract.upload && request.file && request.file.size > contract.upload.maxBytes) {
-      throw new RequestError(contract.upload.tooLargeCode);
-    }
-    return createResponse(
-      c,
-      contract,
-      await handle({ ...request, caller: c.get('caller') }, context),
-    );
-  });
+  const honoPath = toHonoPath(contract);
+  if (contract.body) {
+    app.on(contract.method, honoPath, authorize, limitBodySize(contract.maxBodyBytes), respond);
+  } else {
+    app.on(contract.method, honoPath, authorize, respond);
+  }
 }

@@ -9,13 +9,11 @@ import { z } from 'zod';
 export const idempotencyHeaderSchema = z.object({
   'Idempotency-Key': z.string().min(1).max(200).optional(),
 });
-const uploadFormSchema = z.object({ file: z.instanceof(File) });
 
 export interface ParsedRequest {
   params: unknown;
   query: unknown;
   body: unknown;
-  file: File | undefined;
   idempotencyKey: string | undefined;
   language: Language;
 }
@@ -55,11 +53,6 @@ function rejectMalformedBody(): never {
   throw new RequestError('malformed_body');
 }
 
-async function parseUploadedFile(c: Context, language: Language): Promise<File> {
-  const form = await c.req.raw.formData().catch(rejectMalformedBody);
-  return parseInput(uploadFormSchema, { file: form.get('file') }, language).file;
-}
-
 function parseIdempotencyKey(c: Context, language: Language): string | undefined {
   const headers = { 'Idempotency-Key': c.req.header('Idempotency-Key') };
   return parseInput(idempotencyHeaderSchema, headers, language)['Idempotency-Key'];
@@ -73,7 +66,6 @@ export async function parseRequest(c: Context, contract: RouteContract): Promise
     body:
       contract.body &&
       parseInput(contract.body, await c.req.json().catch(rejectMalformedBody), language),
-    file: contract.upload && (await parseUploadedFile(c, language)),
     idempotencyKey: contract.idempotent && parseIdempotencyKey(c, language),
     language,
   };

@@ -4,6 +4,13 @@ import type { ServerContext, ServerServices } from '../context';
 import type { QueryRunner } from '../database/connection';
 import type { Feature } from '../feature';
 
+const BOSS_OPTIONS = {
+  max: 3,
+  useListenNotify: true,
+  // Maintenance deletes the finished jobs, and by default runs only once a day.
+  maintenanceIntervalSeconds: 600,
+};
+
 const JOB_QUEUE_OPTIONS = {
   notify: true,
   retryLimit: 20,
@@ -37,7 +44,7 @@ export class JobQueue {
   constructor({ databaseUrl, logger }: ServerServices, features: Feature[]) {
     this.jobs = features.flatMap(feature => feature.jobs ?? []);
     this.scheduledTasks = features.flatMap(feature => feature.scheduledTasks ?? []);
-    this.boss = new PgBoss({ connectionString: databaseUrl, max: 3, useListenNotify: true });
+    this.boss = new PgBoss({ connectionString: databaseUrl, ...BOSS_OPTIONS });
     this.boss.on('error', err => logger.warn({ err }, 'Job queue error'));
   }
 
@@ -62,8 +69,9 @@ export class JobQueue {
       await this.boss.work<never>(name, WORKER_OPTIONS, async batch => {
         for (const job of batch) {
           await run(context, job.data).catch((err: unknown) => {
-            context.logger.error({ err, job: name }, 'Job failed');
-            throw err;
+            context.logger.error({ err, job: name, jobId: job.id }, 'Job failed');
+            // pg-boss stores all properties of the error, which can include query parameters.
+            throw new Error(`Job ${job.id} failed. The server log has the cause.`);
           });
         }
       });

@@ -18,7 +18,7 @@ export const mediaFeature: Feature = {
   routes: [
     implementRoute(mediaRoutes.uploadPhoto, async ({ caller, file }, context) => {
       await enforceRateLimit(context.db, UPLOAD_LIMITS[caller.type], caller.id);
-      const row = await storePhoto(context, caller.id, new Uint8Array(await file.arrayBuffer()));
+      const row = await storePhoto(context, caller.id, file.path);
       return toPhoto(context.config, row);
     }),
   ],
@@ -34,6 +34,8 @@ export const mediaFeature: Feature = {
         return c.body(bytes, 200, {
           'Content-Type': 'image/jpeg',
           'Cache-Control': 'public, max-age=31536000, immutable',
+          // Link previews embed photos in other sites' pages.
+          'Cross-Origin-Resource-Policy': 'cross-origin',
         });
       });
     }

@@ -1,5 +1,6 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { SettingsError } from '../settingsError';
 
 /** File storage. A `key` is a relative path that the server generates, never a user's text. */
 export interface MediaStore {
@@ -8,6 +9,15 @@ export interface MediaStore {
   readFile(key: string): Promise<Buffer<ArrayBuffer> | null>;
   /** Does nothing when `key` does not exist. */
   deleteFile(key: string): Promise<void>;
+}
+
+/** Creates `directory` if it is missing. */
+export async function assertWritableMediaDirectory(directory: string): Promise<void> {
+  await mkdir(directory, { recursive: true })
+    .then(() => access(directory, constants.W_OK))
+    .catch(({ code }: NodeJS.ErrnoException) => {
+      throw new SettingsError(`Cannot write to ${directory}. Check MEDIA_DIRECTORY (${code}).`);
+    });
 }
 
 export function createDirectoryMediaStore(directory: string): MediaStore {

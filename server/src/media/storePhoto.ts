@@ -1,15 +1,15 @@
 import type { ServerContext } from '../context';
 import { getOnlyRow } from '../database/rows';
 import { getPhotoKey, PHOTO_VARIANTS } from './photoUrls';
-import { processPhoto } from './processPhoto';
+import { type PhotoSource, processPhoto } from './processPhoto';
 import { media, type MediaRow } from './tables';
 
 export async function storePhoto(
   { db, clock, mediaStore }: ServerContext,
   ownerId: string,
-  bytes: Uint8Array,
+  source: PhotoSource,
 ): Promise<MediaRow> {
-  const photo = await processPhoto(bytes);
+  const photo = await processPhoto(source);
   // The row precedes its files, so the sweep also finds the files of an interrupted upload.
   const row = getOnlyRow(
     await db

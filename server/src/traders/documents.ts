@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { fileResponseSchema } from '@gareichi/core/api/routeContract';
 import { addMilliseconds, DAY_MS } from '@gareichi/core/calendar/durations';
@@ -5,12 +6,13 @@ import { RequestError } from '@gareichi/core/errors/requestError';
 import { PHOTO_MIME_TYPES } from '@gareichi/core/media/photoLimits';
 import { createRequiredTextSchema } from '@gareichi/core/validation/fieldSchemas';
 import { and, eq, lt, not, type SQL } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
+import { fileTypeFromFile } from 'file-type';
 import type { z } from 'zod';
 import type { UserRow } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
+import type { UploadedFile } from '../http/uploads';
 import type { JobDefinition, ScheduledTask } from '../jobs/jobQueue';
 import { processPhoto } from '../media/processPhoto';
 import { type TraderDocumentRow, traderDocuments } from './tables';
@@ -25,14 +27,18 @@ function getDocumentKey(documentId: string): string {
 
 /** Judges the type by content. A photo is re-encoded, which removes its metadata. */
 async function prepareDocument(
-  bytes: Uint8Array,
+  filePath: string,
 ): Promise<{ bytes: Uint8Array; contentType: string; extension: string }> {
-  const mimeType = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime;
+  const mimeType = (await fileTypeFromFile(filePath).catch(() => undefined))?.mime;
   if (mimeType === 'application/pdf') {
-    return { bytes, contentType: mimeType, extension: 'pdf' };
+    return { bytes: await readFile(filePath), contentType: mimeType, extension: 'pdf' };
   }
   if (mimeType && PHOTO_MIME_TYPES.includes(mimeType)) {
-    return { bytes: (await processPhoto(bytes)).full, contentType: 'image/jpeg', extension: 'jpg' };
+    return {
+      bytes: (await processPhoto(filePath)).full,
+      contentType: 'image/jpeg',
+      extension: 'jpg',
+    };
   }
   throw new RequestError('document_unsupported');
 }
@@ -40,9 +46,9 @@ async function prepareDocument(
 export async function storeDocument(
   { db, clock, mediaStore }: ServerContext,
   ownerId: string,
-  file: File,
+  file: UploadedFile,
 ): Promise<TraderDocumentRow> {
-  const { bytes, contentType, extension } = await prepareDocument(await file.bytes());
+  const { bytes, contentType, extension } = await prepareDocument(file.path);
   const fileName = `${baseNameSchema.parse(path.win32.parse(file.name).name)}.${extension}`;
   // The row precedes its file, so the sweep also finds the file of an interrupted upload.
   const row = getOnlyRow(

@@ -24,6 +24,9 @@ export class KomojuRejection extends PaymentProcessorError {}
 
 /** Keeps only the error's code, because KOMOJU's messages can quote the payer's details. */
 function toProcessorError(error: unknown, path: string): PaymentProcessorError {
+  if (error instanceof SyntaxError) {
+    return new PaymentProcessorError(`KOMOJU returned invalid JSON for ${path}`);
+  }
   if (!(error instanceof HTTPError)) {
     return new PaymentProcessorError(`KOMOJU call to ${path} failed: ${String(error)}`);
   }

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { fileResponseSchema } from '@gareichi/core/api/routeContract';
 import { REASONS } from '@gareichi/core/errors/reasonCodes';
 import { RequestError } from '@gareichi/core/errors/requestError';
@@ -7,6 +8,7 @@ import Encoding from 'encoding-japanese';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import type { z } from 'zod';
+import type { UploadedFile } from '../../http/uploads';
 
 const DELIMITERS = [',', '\t', ';'];
 const MAX_HEADER_LINE = 100;
@@ -45,8 +47,8 @@ async function assertNotWorkbook(fileName: string, bytes: Uint8Array): Promise<v
 }
 
 /** Returns the rows of `file` that have some text. */
-export async function readCsvRows(file: File): Promise<SheetRow[]> {
-  const bytes = await file.bytes();
+export async function readCsvRows(file: UploadedFile): Promise<SheetRow[]> {
+  const bytes = await readFile(file.path);
   await assertNotWorkbook(file.name, bytes);
 
   const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });

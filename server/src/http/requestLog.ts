@@ -1,0 +1,25 @@
+import { RequestError } from '@gareichi/core/errors/requestError';
+import type { MiddlewareHandler } from 'hono';
+import { routePath } from 'hono/route';
+import type { Logger } from 'pino';
+
+/** Logs one line a request. It has the route's template, because a URL can hold personal data. */
+export function logRequests(logger: Logger): MiddlewareHandler {
+  return async (c, next) => {
+    const startTime = performance.now();
+    await next();
+    const entry = {
+      method: c.req.method,
+      route: routePath(c),
+      status: c.res.status,
+      durationMs: Math.round(performance.now() - startTime),
+    };
+    if (c.error === undefined) {
+      logger.info(entry, 'Request completed');
+    } else if (c.error instanceof RequestError) {
+      logger.info({ ...entry, code: c.error.code }, 'Request rejected');
+    } else {
+      logger.error({ ...entry, err: c.error }, 'Request failed');
+    }
+  };
+}
