@@ -47,6 +47,7 @@ const HANDLERS_WITHOUT_CONTRACT = [
   'GET /media/{id}/thumbnail.jpg',
   'GET /openapi.json',
   'GET /payments/return',
+  'GET /ready',
   'GET /shops/{id}',
   'POST /payments/webhook',
 ];
