@@ -15,11 +15,7 @@ export interface StandIns {
   outbox: Outbox;
 }
 
-export function mountDevRoutes(
-  app: Hono,
-  context: ServerContext,
-  { clock, outbox }: StandIns,
-): void {
+export function mountClockRoutes(app: Hono, context: ServerContext, clock: MovableClock): void {
   app.get('/dev/clock', c => c.json({ now: clock.now() }));
 
   app.post('/dev/clock', async c => {
@@ -28,6 +24,14 @@ export function mountDevRoutes(
     await context.jobQueue.runDueWork(context);
     return c.json({ now: clock.now() });
   });
+}
+
+export function mountDevRoutes(
+  app: Hono,
+  context: ServerContext,
+  { clock, outbox }: StandIns,
+): void {
+  mountClockRoutes(app, context, clock);
 
   app.get('/dev/payments', async c => {
     const items = await context.db
