@@ -95,7 +95,7 @@ function prepareStatements(db: QueryRunner, sort: SearchSort): SearchStatements 
       select * from (${selectCandidates}) candidates
       where (
         select ${listings.status} = any(${sql.placeholder('statuses')})
-          and ${buildSellerCondition(sql.placeholder('viewerId'))}
+          and ${buildSellerCondition(bindParameter('viewerId', 'uuid'))}
         from ${listings} where ${listings.id} = candidates.listing_id
       )
       ${inSortOrder} limit ${inlineNumber(MAX_PAGE_SIZE + 1)}
@@ -114,9 +114,14 @@ function prepareStatements(db: QueryRunner, sort: SearchSort): SearchStatements 
       .prepare(`search_${name}_${sort}`);
   }
 
+  // Given a limit that it cannot see, the planner walks the index and never sorts the token
+  // vectors. The visible limit keeps its cost estimate too low to trigger JIT compilation.
+  const windowSize = inlineNumber(WINDOW_SIZE);
   const selectWindowMatches = (isInWindow: SQL) => sql`select listing_id, sort_key, sequence from (
-      select *, ${sortColumn} as sort_key from ${searchDocuments} where ${isInWindow}
-      ${inSortOrder} limit ${inlineNumber(WINDOW_SIZE)}
+      select * from (
+        select *, ${sortColumn} as sort_key from ${searchDocuments} where ${isInWindow}
+        ${inSortOrder} limit (select ${windowSize})
+      ) ordered ${inSortOrder} limit ${windowSize}
     ) ${searchDocuments} where ${isMatch}`;
 
   return {
