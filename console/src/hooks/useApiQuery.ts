@@ -19,6 +19,7 @@ import { api } from '../api/client';
 interface ApiQueryOptions {
   enabled?: boolean;
   refetchInterval?: number;
+  gcTime?: number;
 }
 
 /** The input argument is optional when the route requires nothing. */

@@ -5,6 +5,7 @@ import {
   Card,
   createTheme,
   type CSSVariablesResolver,
+  InputWrapper,
   Modal,
   Table,
 } from '@mantine/core';
@@ -41,6 +42,7 @@ export const theme = createTheme({
         bg: 'var(--mantine-color-body)',
       },
     }),
+    InputWrapper: InputWrapper.extend({ defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } }),
     Modal: Modal.extend({ defaultProps: { centered: true, radius: 24, padding: 'lg' } }),
     Table: Table.extend({ defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'md' } }),
   },

@@ -8,6 +8,7 @@ export interface ConfirmDialogProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isPending?: boolean;
+  isWide?: boolean;
   onConfirm: () => unknown;
   onClose: () => void;
   children?: ReactNode;
@@ -19,6 +20,7 @@ export function ConfirmDialog({
   confirmLabel,
   isDestructive = false,
   isPending = false,
+  isWide = false,
   onConfirm,
   onClose,
   children,
@@ -28,6 +30,7 @@ export function ConfirmDialog({
   return (
     <Modal
       opened
+      size={isWide ? 'lg' : 'md'}
       title={title}
       onClose={onClose}
       closeOnClickOutside={false}

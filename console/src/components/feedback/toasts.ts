@@ -12,11 +12,15 @@ export function showSuccessToast(message: string): void {
   notifications.show({ color: 'green', message, withCloseButton: false });
 }
 
-export function showErrorToast(error: unknown): void {
+export function showFailureToast(message: string): void {
   notifications.show({
     color: 'red',
-    message: describeError(error),
+    message,
     autoClose: ERROR_TOAST_DURATION_MS,
     closeButtonProps: { 'aria-label': i18n.t('actions.close') },
   });
+}
+
+export function showErrorToast(error: unknown): void {
+  showFailureToast(describeError(error));
 }

@@ -1,4 +1,5 @@
 import { importRoutes } from '@gareichi/core/api/importRoutes';
+import { FAILED_ROWS_FILE_NAME, TEMPLATE_FILE_NAME } from '@gareichi/core/imports/downloadNames';
 import { parseRow } from '@gareichi/core/imports/parseRow';
 import { listIgnoredColumns, parseSheet } from '@gareichi/core/imports/parseSheet';
 import { implementRoute } from '../../http/implementRoute';
@@ -9,7 +10,7 @@ import { buildFailedRows, buildTemplateRows } from './exportedRows';
 
 export const importHandlers = [
   implementRoute(importRoutes.getTemplate, ({ language }) =>
-    createCsvFile('gareichi-template.csv', buildTemplateRows(language)),
+    createCsvFile(TEMPLATE_FILE_NAME, buildTemplateRows(language)),
   ),
 
   implementRoute(importRoutes.previewImport, async ({ caller, file, language }, { db }) => {
@@ -30,7 +31,7 @@ export const importHandlers = [
 
   implementRoute(importRoutes.getFailedRows, async ({ file, language }) => {
     const sheet = parseSheet(await readCsvRows(file));
-    return createCsvFile('gareichi-failed-rows.csv', buildFailedRows(sheet, language));
+    return createCsvFile(FAILED_ROWS_FILE_NAME, buildFailedRows(sheet, language));
   }),
 
   implementRoute(importRoutes.commitImport, async ({ caller, body }, context) => ({
