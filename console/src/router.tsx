@@ -4,6 +4,8 @@ import { GuardedPage } from './layout/GuardedPage';
 import { GuestLayout } from './layout/GuestLayout';
 import { MemberLayout } from './layout/MemberLayout';
 import { PAGES } from './pages';
+import { PasswordResetPage } from './pages/auth/PasswordResetPage';
+import { PhoneSignInPage } from './pages/auth/PhoneSignInPage';
 import { SignInPage } from './pages/auth/SignInPage';
 import { SignUpPage } from './pages/auth/SignUpPage';
 
@@ -14,6 +16,8 @@ export const router = createBrowserRouter(
       ErrorBoundary: CrashPage,
       children: [
         { path: '/sign-in', Component: SignInPage },
+        { path: '/sign-in/phone', Component: PhoneSignInPage },
+        { path: '/password-reset', Component: PasswordResetPage },
         { path: '/sign-up', Component: SignUpPage },
       ],
     },

@@ -17,7 +17,7 @@ export function DetailList({ details }: { details: Detail[] }): ReactNode {
             <Text component="dt" size="sm" c="dimmed" w={{ xs: 168 }} flex="none">
               {label}
             </Text>
-            <Text component="dd" size="sm" style={{ whiteSpace: 'pre-wrap' }}>
+            <Text component="dd" size="sm" className="user-text">
               {value}
             </Text>
           </Flex>

@@ -1,4 +1,5 @@
 import { getFormFieldErrors } from '@gareichi/core/client/errorMessage';
+import type { ReasonCode } from '@gareichi/core/errors/reasonCodes';
 import { createParseOptions } from '@gareichi/core/validation/fieldErrors';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
@@ -6,6 +7,7 @@ import {
   type FieldPath,
   type FieldValues,
   useForm,
+  type UseFormProps,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
@@ -16,17 +18,19 @@ import { useLanguage } from './useLanguage';
 export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
+  options: Pick<UseFormProps, 'shouldUnregister'> = {},
 ): UseFormReturn<Input, unknown, Output> {
   const resolver = zodResolver(schema, createParseOptions(useLanguage()));
-  return useForm<Input, unknown, Output>({ defaultValues, resolver });
+  return useForm<Input, unknown, Output>({ ...options, defaultValues, resolver });
 }
 
 /** Shows the field errors of a refusal on `form`, and any other error in a toast. */
 export function showFormError<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   error: unknown,
+  fieldByReason: Partial<Record<ReasonCode, FieldPath<NoInfer<Values>>>> = {},
 ): void {
-  const fieldErrors = getFormFieldErrors(error, form.getValues());
+  const fieldErrors = getFormFieldErrors(error, form.getValues(), fieldByReason);
   if (fieldErrors.length === 0) {
     showErrorToast(error);
   }

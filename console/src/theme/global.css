@@ -2,6 +2,10 @@ body {
   overflow-wrap: anywhere;
 }
 
+.user-text {
+  white-space: pre-wrap;
+}
+
 .logo-mark {
   width: 1.75rem;
   height: 1.75rem;

@@ -31,3 +31,13 @@ export type AddressInput = z.output<typeof addressInputSchema>;
 export function formatPostalCode(postalCode: string): string {
   return `〒${postalCode.slice(0, 3)}-${postalCode.slice(3)}`;
 }
+
+/** Formats an address on one line, in Japanese order. */
+export function formatPostalAddress({
+  postalCode,
+  prefecture,
+  line1,
+  line2,
+}: Omit<AddressInput, 'name' | 'phone'>): string {
+  return `${formatPostalCode(postalCode)} ${prefecture}${line1} ${line2 ?? ''}`.trim();
+}

@@ -19,7 +19,10 @@ export const emailCredentialsSchema = z.object({
   email: emailSchema,
   password: currentPasswordSchema,
 });
-const phoneCredentialsSchema = z.object({ phone: mobilePhoneSchema, code: oneTimeCodeSchema });
+export const phoneCredentialsSchema = z.object({
+  phone: mobilePhoneSchema,
+  code: oneTimeCodeSchema,
+});
 
 export const authRoutes = {
   signUp: defineRoute({

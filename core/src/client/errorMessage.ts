@@ -22,11 +22,21 @@ export function getErrorMessage(error: unknown, language: Language, isOnline: bo
   return error instanceof ApiError ? error.message : UNEXPECTED_TEXT[language];
 }
 
-/** Returns the field errors in `error` that belong to a form with the values `formValues`. */
+/**
+ * Returns the messages in `error` that belong to fields in `formValues`. `fieldByReason` names the
+ * field that shows a refusal which has no `fields` of its own.
+ */
 export function getFormFieldErrors(
   error: unknown,
   formValues: object,
+  fieldByReason: Partial<Record<string, string>>,
 ): [fieldName: string, message: string][] {
-  const fieldErrors = error instanceof ApiError ? Object.entries(error.fields ?? {}) : [];
-  return fieldErrors.filter(([fieldName]) => fieldName in formValues);
+  if (!(error instanceof ApiError)) {
+    return [];
+  }
+  const reasonField = fieldByReason[error.code];
+  if (reasonField !== undefined) {
+    return [[reasonField, error.message]];
+  }
+  return Object.entries(error.fields ?? {}).filter(([fieldName]) => fieldName in formValues);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatPostalCode } from '../accounts/addressInput';
+import { formatPostalAddress } from '../accounts/addressInput';
 import { formatPhoneNumber } from '../accounts/phoneNumbers';
 import { addressFieldsSchema } from '../api/addressRoutes';
 import { getPrefectureLabel, PREFECTURES } from '../geography/prefectures';
@@ -73,13 +73,10 @@ function formatRegistration(
 
 /** Lists the rows of a disclosure, as the app, the console and the public page show them. */
 export function listDisclosureItems(details: TraderDetails, language: Language): DisclosureItem[] {
-  const { postalCode, prefecture, line1, line2 } = details;
-  const address = `${formatPostalCode(postalCode)} ${prefecture}${line1} ${line2 ?? ''}`.trim();
-
   return [
     { label: { ja: '事業者名', en: 'Business name' }, value: details.businessName },
     { label: { ja: '代表者・責任者', en: 'Representative' }, value: details.representativeName },
-    { label: { ja: '所在地', en: 'Address' }, value: address },
+    { label: { ja: '所在地', en: 'Address' }, value: formatPostalAddress(details) },
     { label: { ja: '電話番号', en: 'Phone' }, value: formatPhoneNumber(details.phone) },
     {
       label: REGISTRATION_KIND_LABELS[getRegistrationKind(details.registrationNo)],

@@ -1,13 +1,12 @@
 import { staffReasonSchema } from '@gareichi/core/staff/staffActionTypes';
-import { Button, type ButtonProps, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { type ButtonProps, Text } from '@mantine/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { showFormError, useZodForm } from '../../hooks/useZodForm';
-import { TextAreaField } from '../form/fields';
+import { ReasonField } from '../form/ReasonField';
 import { ConfirmDialog } from './ConfirmDialog';
+import { DialogButton } from './DialogButton';
 import { showSuccessToast } from './toasts';
 
 const reasonFormSchema = z.object({ reason: staffReasonSchema });
@@ -31,7 +30,6 @@ function ReasonDialog({
   onConfirm,
   onClose,
 }: ReasonDialogProps & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const form = useZodForm(reasonFormSchema, { reason: '' });
   const mutation = useMutation({
@@ -54,13 +52,7 @@ function ReasonDialog({
       onClose={onClose}
     >
       <Text>{description}</Text>
-      <TextAreaField
-        control={form.control}
-        name="reason"
-        label={t('reason.label')}
-        description={t('reason.hint')}
-        data-autofocus
-      />
+      <ReasonField control={form.control} name="reason" />
     </ConfirmDialog>
   );
 }
@@ -72,20 +64,15 @@ export function ReasonButton({
   disabled,
   ...dialogProps
 }: ReasonDialogProps & Pick<ButtonProps, 'variant' | 'size' | 'disabled'>): ReactNode {
-  const [isOpen, { open, close }] = useDisclosure();
-
   return (
-    <>
-      <Button
-        variant={variant}
-        size={size}
-        disabled={disabled}
-        color={dialogProps.isDestructive ? 'red' : 'blue'}
-        onClick={open}
-      >
-        {dialogProps.label}
-      </Button>
-      {isOpen && <ReasonDialog {...dialogProps} onClose={close} />}
-    </>
+    <DialogButton
+      variant={variant}
+      size={size}
+      disabled={disabled}
+      color={dialogProps.isDestructive ? 'red' : 'blue'}
+      renderDialog={close => <ReasonDialog {...dialogProps} onClose={close} />}
+    >
+      {dialogProps.label}
+    </DialogButton>
   );
 }

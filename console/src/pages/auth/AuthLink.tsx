@@ -6,7 +6,7 @@ import { Link, useLocation } from 'react-router';
 export function AuthLink({ to, children }: { to: string; children: string }): ReactNode {
   const state: unknown = useLocation().state;
   return (
-    <Anchor component={Link} to={to} state={state} size="sm" fw={700} ta="center" py={4}>
+    <Anchor component={Link} to={to} state={state} size="sm" fw={700} ta="center" py="sm">
       {children}
     </Anchor>
   );

@@ -1,39 +1,32 @@
-import { emailSchema } from '@gareichi/core/accounts/accountFields';
-import { authRoutes } from '@gareichi/core/api/authRoutes';
+import { authRoutes, emailCredentialsSchema } from '@gareichi/core/api/authRoutes';
+import { configRoutes } from '@gareichi/core/api/configRoutes';
 import { Button, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { tokenStore } from '../../api/session';
-import { PasswordField, TextField } from '../../components/form/fields';
+import { PasswordField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { Page } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useApiQuery } from '../../hooks/useApiQuery';
 import { showFormError, useZodForm } from '../../hooks/useZodForm';
+import { EmailField } from './authFields';
 import { AuthLink } from './AuthLink';
-
-const signInFormSchema = z.object({ email: emailSchema, password: z.string().min(1) });
 
 export function SignInPage(): ReactNode {
   const { t } = useTranslation('auth');
-  const form = useZodForm(signInFormSchema, { email: '', password: '' });
+  const config = useApiQuery(configRoutes.getConfig).data;
+  const form = useZodForm(emailCredentialsSchema, { email: '', password: '' });
   const logIn = useApiMutation(authRoutes.logIn, {
     onSuccess: tokens => tokenStore.writeTokens(tokens),
-    onError: error => showFormError(form, error),
+    onError: error => showFormError(form, error, { invalid_credentials: 'password' }),
   });
 
   return (
     <Page title={t('signIn.title')} description={t('signIn.description')}>
       <Form onSubmit={form.handleSubmit(body => logIn.mutate({ body }))}>
         <Stack>
-          <TextField
-            control={form.control}
-            name="email"
-            label={t('email')}
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="username"
-          />
+          <EmailField control={form.control} name="email" />
           <PasswordField
             control={form.control}
             name="password"
@@ -43,9 +36,15 @@ export function SignInPage(): ReactNode {
           <Button type="submit" size="md" loading={logIn.isPending}>
             {t('signIn.submit')}
           </Button>
-          <AuthLink to="/sign-up">{t('signIn.signUpLink')}</AuthLink>
         </Stack>
       </Form>
+      <Stack gap={0}>
+        <AuthLink to="/sign-up">{t('signIn.signUpLink')}</AuthLink>
+        {config?.isPhoneSignInAvailable && (
+          <AuthLink to="/sign-in/phone">{t('signIn.phoneLink')}</AuthLink>
+        )}
+        <AuthLink to="/password-reset">{t('signIn.resetLink')}</AuthLink>
+      </Stack>
     </Page>
   );
 }

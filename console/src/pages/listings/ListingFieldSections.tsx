@@ -1,8 +1,23 @@
 import { searchRoutes } from '@gareichi/core/api/searchRoutes';
 import { toOptions } from '@gareichi/core/i18n/options';
-import { LISTING_FIELD_LABELS, UNIVERSAL_FITMENT_LABEL } from '@gareichi/core/listings/listingFieldLabels';
-import { type ListingFields, type ListingInput, type listingInputSchema, priceInputSchema } from '@gareichi/core/listings/listingInput';
-import { CATEGORY_LABELS, CONDITION_LABELS, DAYS_TO_SHIP_LABELS, SHIPPING_METHOD_LABELS, SHIPPING_PAYER_LABELS, UNIVERSAL_FITMENT } from '@gareichi/core/listings/listingOptions';
+import {
+  LISTING_FIELD_LABELS,
+  UNIVERSAL_FITMENT_LABEL,
+} from '@gareichi/core/listings/listingFieldLabels';
+import {
+  type ListingFields,
+  type ListingInput,
+  type listingInputSchema,
+  priceInputSchema,
+} from '@gareichi/core/listings/listingInput';
+import {
+  CATEGORY_LABELS,
+  CONDITION_LABELS,
+  DAYS_TO_SHIP_LABELS,
+  SHIPPING_METHOD_LABELS,
+  SHIPPING_PAYER_LABELS,
+  UNIVERSAL_FITMENT,
+} from '@gareichi/core/listings/listingOptions';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '@gareichi/core/listings/listingRules';
 import { calculateSaleProceeds } from '@gareichi/core/money/fees';
 import { formatYen } from '@gareichi/core/money/formatYen';
@@ -17,6 +32,7 @@ import { PrefectureField } from '../../components/form/PrefectureField';
 import { Section } from '../../components/Section';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useMakerOptions } from '../../hooks/useMakerOptions';
 
 interface SectionProps {
   control: Control<z.input<typeof listingInputSchema>, unknown, ListingInput>;
@@ -26,7 +42,11 @@ const TWO_COLUMNS = { base: 1, xs: 2 };
 
 function useFieldBinder({ control }: SectionProps) {
   const language = useLanguage();
-  return (name: keyof ListingFields) => ({ control, name, label: LISTING_FIELD_LABELS[name][language] });
+  return (name: keyof ListingFields) => ({
+    control,
+    name,
+    label: LISTING_FIELD_LABELS[name][language],
+  });
 }
 
 export function DetailsSection({ control }: SectionProps): ReactNode {
@@ -37,12 +57,22 @@ export function DetailsSection({ control }: SectionProps): ReactNode {
 
   return (
     <Section title={t('details')}>
-      <TextField {...bindField('name')} description={t('counter', { length: countGraphemes(name), maxLength: MAX_NAME_LENGTH })} />
+      <TextField
+        {...bindField('name')}
+        description={t('counter', { length: countGraphemes(name), maxLength: MAX_NAME_LENGTH })}
+      />
       <SimpleGrid cols={TWO_COLUMNS}>
         <SelectField {...bindField('categoryId')} options={toOptions(CATEGORY_LABELS, language)} />
         <SelectField {...bindField('condition')} options={toOptions(CONDITION_LABELS, language)} />
       </SimpleGrid>
-      <TextAreaField {...bindField('description')} isOptional description={t('counter', { length: countGraphemes(description), maxLength: MAX_DESCRIPTION_LENGTH })} />
+      <TextAreaField
+        {...bindField('description')}
+        isOptional
+        description={t('counter', {
+          length: countGraphemes(description),
+          maxLength: MAX_DESCRIPTION_LENGTH,
+        })}
+      />
     </Section>
   );
 }
@@ -53,11 +83,11 @@ export function FitmentSection({ control }: SectionProps): ReactNode {
   const bindField = useFieldBinder({ control });
   const modelListId = useId();
   const bikeMaker = useWatch({ control, name: 'bikeMaker' });
-  const { makers = [], models = [] } = useApiQuery(searchRoutes.getDictionary).data ?? {};
+  const models = useApiQuery(searchRoutes.getDictionary).data?.models ?? [];
 
   const makerOptions = [
     { value: UNIVERSAL_FITMENT, label: UNIVERSAL_FITMENT_LABEL[language] },
-    ...makers.map(maker => ({ value: maker.name, label: language === 'ja' ? maker.japaneseName : maker.name })),
+    ...useMakerOptions(),
   ];
   // An imported listing can name a maker in its own words.
   if (bikeMaker && !makerOptions.some(option => option.value === bikeMaker)) {
@@ -74,7 +104,11 @@ export function FitmentSection({ control }: SectionProps): ReactNode {
         <TextField {...bindField('partNumber')} isOptional />
       </SimpleGrid>
       <datalist id={modelListId}>
-        {models.filter(model => model.maker === bikeMaker).map(model => <option key={model.name} value={model.name} />)}
+        {models
+          .filter(model => model.maker === bikeMaker)
+          .map(model => (
+            <option key={model.name} value={model.name} />
+          ))}
       </datalist>
     </Section>
   );
@@ -89,12 +123,33 @@ export function SaleSection({ control }: SectionProps): ReactNode {
 
   return (
     <Section title={t('sale')}>
-      <TextField {...bindField('price')} inputMode="numeric" leftSection="¥" description={proceeds && t('proceeds', { salesFee: formatYen(proceeds.salesFee), sellerNet: formatYen(proceeds.sellerNet) })} />
+      <TextField
+        {...bindField('price')}
+        inputMode="numeric"
+        leftSection="¥"
+        description={
+          proceeds &&
+          t('proceeds', {
+            salesFee: formatYen(proceeds.salesFee),
+            sellerNet: formatYen(proceeds.sellerNet),
+          })
+        }
+      />
       <SimpleGrid cols={TWO_COLUMNS}>
-        <SelectField {...bindField('shippingPayer')} options={toOptions(SHIPPING_PAYER_LABELS, language)} />
-        <SelectField {...bindField('shippingMethod')} isOptional options={toOptions(SHIPPING_METHOD_LABELS, language)} />
+        <SelectField
+          {...bindField('shippingPayer')}
+          options={toOptions(SHIPPING_PAYER_LABELS, language)}
+        />
+        <SelectField
+          {...bindField('shippingMethod')}
+          isOptional
+          options={toOptions(SHIPPING_METHOD_LABELS, language)}
+        />
         <PrefectureField {...bindField('shipFrom')} />
-        <SelectField {...bindField('daysToShip')} options={toOptions(DAYS_TO_SHIP_LABELS, language)} />
+        <SelectField
+          {...bindField('daysToShip')}
+          options={toOptions(DAYS_TO_SHIP_LABELS, language)}
+        />
       </SimpleGrid>
     </Section>
   );
