@@ -15,6 +15,7 @@ const staffActionTypeSchema = z.enum(getOptionIds(STAFF_ACTION_LABELS));
 const queueCountsSchema = z.object({
   traderApplications: z.number(),
   disputes: z.number(),
+  reports: z.number(),
   failedRefunds: z.number(),
   latePayments: z.number(),
   requestedPayouts: z.number(),

@@ -1,3 +1,4 @@
+import { hasReasonCode } from '@gareichi/core/client/apiError';
 import { getErrorMessage } from '@gareichi/core/client/errorMessage';
 import { notifications } from '@mantine/notifications';
 import { getLanguage, i18n } from '../../i18n/i18n';
@@ -21,6 +22,9 @@ export function showFailureToast(message: string): void {
   });
 }
 
+/** Skips the refusal that `ReauthenticationPrompt` answers with a dialog. */
 export function showErrorToast(error: unknown): void {
-  showFailureToast(describeError(error));
+  if (!hasReasonCode(error, 'reauthentication_required')) {
+    showFailureToast(describeError(error));
+  }
 }

@@ -3,6 +3,7 @@ import { profileRoutes } from '@gareichi/core/api/profileRoutes';
 import { Button, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { z } from 'zod';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { TextField } from '../../components/form/fields';
@@ -49,6 +50,9 @@ export function AccountPage(): ReactNode {
       <Stack gap="lg" maw={760}>
         <EmailConfirmation />
         <ProfileForm />
+        <Button component={Link} to="delete" variant="subtle" color="red" w="fit-content">
+          {t('deletion.title')}
+        </Button>
       </Stack>
     </Page>
   );

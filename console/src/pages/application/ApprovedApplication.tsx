@@ -1,19 +1,25 @@
 import { type TraderApplication, traderRoutes } from '@gareichi/core/api/traderRoutes';
 import { traderContactInputSchema } from '@gareichi/core/traders/traderApplication';
-import { Alert, Anchor, Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Alert, Anchor } from '@mantine/core';
 import { BadgeCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { DialogButton } from '../../components/feedback/DialogButton';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { showFormError, useZodForm } from '../../hooks/useZodForm';
 import { ApplicationDetails } from './ApplicationDetails';
 import { ContactFields } from './ContactFields';
 
-function ContactDialog({ application, onClose }: { application: TraderApplication; onClose: () => void }): ReactNode {
+function ContactDialog({
+  application,
+  onClose,
+}: {
+  application: TraderApplication;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation(['application', 'common']);
   const form = useZodForm(traderContactInputSchema, application);
   const update = useApiMutation(traderRoutes.updateContact, {
@@ -25,7 +31,14 @@ function ContactDialog({ application, onClose }: { application: TraderApplicatio
   });
 
   return (
-    <ConfirmDialog isWide title={t('business.title')} confirmLabel={t('common:actions.save')} isPending={update.isPending} onConfirm={form.handleSubmit(body => update.mutate({ body }))} onClose={onClose}>
+    <ConfirmDialog
+      isWide
+      title={t('business.title')}
+      confirmLabel={t('common:actions.save')}
+      isPending={update.isPending}
+      onConfirm={form.handleSubmit(body => update.mutate({ body }))}
+      onClose={onClose}
+    >
       <FormProvider {...form}>
         <ContactFields />
       </FormProvider>
@@ -33,18 +46,32 @@ function ContactDialog({ application, onClose }: { application: TraderApplicatio
   );
 }
 
-export function ApprovedApplication({ application }: { application: TraderApplication }): ReactNode {
+export function ApprovedApplication({
+  application,
+}: {
+  application: TraderApplication;
+}): ReactNode {
   const { t } = useTranslation(['application', 'common']);
-  const [isEditing, editor] = useDisclosure();
 
   return (
     <>
       <Alert color="green" icon={<BadgeCheck aria-hidden />} title={t('approved.title')}>
         {t('approved.message')}
-        <Anchor href={application.pageUrl} display="block" size="sm" underline="always">{application.pageUrl}</Anchor>
+        <Anchor href={application.pageUrl} display="block" size="sm" underline="always">
+          {application.pageUrl}
+        </Anchor>
       </Alert>
-      <ApplicationDetails application={application} editButton={<Button variant="light" onClick={editor.open}>{t('common:actions.edit')}</Button>} />
-      {isEditing && <ContactDialog application={application} onClose={editor.close} />}
+      <ApplicationDetails
+        application={application}
+        editButton={
+          <DialogButton
+            variant="light"
+            renderDialog={close => <ContactDialog application={application} onClose={close} />}
+          >
+            {t('common:actions.edit')}
+          </DialogButton>
+        }
+      />
     </>
   );
 }

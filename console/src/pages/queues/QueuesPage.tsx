@@ -13,6 +13,7 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 
 const QUEUE_PATHS: Record<keyof QueueCounts, string> = {
   disputes: '/staff/orders?status=disputed',
+  reports: '/staff/reports?status=open',
   traderApplications: '/staff/applications?status=pending',
   requestedPayouts: '/staff/payouts',
   unconfirmedBatches: '/staff/payouts',
