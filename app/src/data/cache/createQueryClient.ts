@@ -1,8 +1,6 @@
 import { DAY_MS, SECOND_MS } from '@gareichi/core/calendar/durations';
-import { isRetryableError } from '@gareichi/core/client/apiError';
+import { shouldRetryQuery } from '@gareichi/core/client/routeQueries';
 import { QueryClient } from '@tanstack/react-query';
-
-const MAX_RETRY_COUNT = 1;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -10,7 +8,7 @@ export function createQueryClient(): QueryClient {
       queries: {
         staleTime: 30 * SECOND_MS,
         gcTime: DAY_MS,
-        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isRetryableError(error),
+        retry: shouldRetryQuery,
       },
       // By default an offline mutation waits and is sent on reconnection, unseen by the user.
       mutations: { networkMode: 'always' },

@@ -1,5 +1,6 @@
 import type { Page } from '@gareichi/core/api/pagination';
 import type { RouteContract, RouteInput, RouteOutput } from '@gareichi/core/api/routeContract';
+import { createRoutesFilter, getQueryKey, getRouteKey } from '@gareichi/core/client/routeQueries';
 import {
   useQueryClient,
   type InfiniteData,
@@ -7,8 +8,6 @@ import {
   type Updater,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getQueryKey } from './useApiQuery';
-import { getRouteKey } from './useRouteQueryOptions';
 
 export interface ApiCache {
   /** Refetches `routes`: now on the screen in view, and on other screens when they return. */
@@ -33,10 +32,7 @@ function replacePageItem(page: Page<ListItem>, item: ListItem): Page<ListItem> {
 
 export function createApiCache(queryClient: QueryClient): ApiCache {
   return {
-    invalidate: routes =>
-      queryClient.invalidateQueries({
-        predicate: query => routes.some(route => getRouteKey(route) === query.queryKey[0]),
-      }),
+    invalidate: routes => queryClient.invalidateQueries(createRoutesFilter(routes)),
     setData(route, input, updater) {
       queryClient.setQueryData<unknown>(getQueryKey(route, input), updater);
     },

@@ -1,21 +1,17 @@
 import type { Page } from '@gareichi/core/api/pagination';
-import type { RouteContract } from '@gareichi/core/api/routeContract';
+import {
+  createPagedQueryOptions,
+  type PagedRoute,
+  type PageOf,
+} from '@gareichi/core/client/routeQueries';
 import {
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { z } from 'zod';
-import { getQueryKey } from './useApiQuery';
-import { callRoute, useRouteQueryOptions, type QueryArguments } from './useRouteQueryOptions';
+import { useRouteQueryOptions, type QueryArguments } from './useRouteQueryOptions';
 import { useApi } from './useServices';
-
-interface PagedRoute extends RouteContract {
-  response: z.ZodType<Page<unknown>>;
-}
-
-type PageOf<Route extends PagedRoute> = z.output<Route['response']>;
 
 export type ApiInfiniteQuery<ResponsePage extends Page<unknown>> = UseInfiniteQueryResult<
   InfiniteData<ResponsePage>
@@ -39,19 +35,9 @@ export function useApiInfiniteQuery<Route extends PagedRoute>(
   ...[input, options]: QueryArguments<Route>
 ): ApiInfiniteQuery<PageOf<Route>> {
   const api = useApi();
-
-  function fetchPage(cursor: string | null): Promise<PageOf<Route>> {
-    const request: { query?: object } = input ?? {};
-    const query = { ...request.query, cursor: cursor ?? undefined };
-    return callRoute(api, route, { ...request, query }) as Promise<PageOf<Route>>;
-  }
-
   const result = useInfiniteQuery({
     ...useRouteQueryOptions(route, options),
-    queryKey: [...getQueryKey(route, input), 'pages'],
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
+    ...createPagedQueryOptions(api, route, input ?? {}),
     refetchOnMount: shouldRefetchList,
     refetchOnWindowFocus: shouldRefetchList,
   });

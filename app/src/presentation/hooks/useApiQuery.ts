@@ -1,16 +1,8 @@
 import type { RouteContract, RouteOutput } from '@gareichi/core/api/routeContract';
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import {
-  callRoute,
-  getRouteKey,
-  useRouteQueryOptions,
-  type QueryArguments,
-} from './useRouteQueryOptions';
+import { callRoute, getQueryKey } from '@gareichi/core/client/routeQueries';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRouteQueryOptions, type QueryArguments } from './useRouteQueryOptions';
 import { useApi } from './useServices';
-
-export function getQueryKey(route: RouteContract, input: unknown = {}): QueryKey {
-  return [getRouteKey(route), input];
-}
 
 export function useApiQuery<Route extends RouteContract>(
   route: Route,

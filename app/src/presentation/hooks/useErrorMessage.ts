@@ -1,18 +1,13 @@
-import { ApiError, isRetryableError } from '@gareichi/core/client/apiError';
+import { getErrorMessage } from '@gareichi/core/client/errorMessage';
 import { onlineManager } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLanguage } from './useLanguage';
 
 /** Returns a function that gives the text to show for an error. */
 export function useErrorMessage(): (error: unknown) => string {
-  const { t } = useTranslation();
+  const language = useLanguage();
   return useCallback(
-    error => {
-      if (isRetryableError(error)) {
-        return t(onlineManager.isOnline() ? 'errors.retry' : 'errors.offline');
-      }
-      return error instanceof ApiError ? error.message : t('errors.unexpected');
-    },
-    [t],
+    error => getErrorMessage(error, language, onlineManager.isOnline()),
+    [language],
   );
 }

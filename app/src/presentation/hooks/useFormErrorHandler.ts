@@ -1,6 +1,5 @@
-import { ApiError } from '@gareichi/core/client/apiError';
+import { getFormFieldErrors } from '@gareichi/core/client/errorMessage';
 import type { ReasonCode } from '@gareichi/core/errors/reasonCodes';
-import type { FieldErrors } from '@gareichi/core/validation/fieldErrors';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useErrorToast } from './useToast';
 
@@ -14,15 +13,8 @@ export function useFormErrorHandler<Values extends FieldValues>(
 ): (error: unknown) => void {
   const showErrorToast = useErrorToast();
 
-  function getFieldErrors({ code, message, fields = {} }: ApiError): FieldErrors {
-    // A code that this version of the app does not know finds no field.
-    const name = fieldByReason[code as ReasonCode];
-    return name === undefined ? fields : { [name]: message };
-  }
-
   return error => {
-    const refusedFields = error instanceof ApiError ? Object.entries(getFieldErrors(error)) : [];
-    const formFields = refusedFields.filter(([name]) => name in form.getValues());
+    const formFields = getFormFieldErrors(error, form.getValues(), fieldByReason);
     if (formFields.length === 0) {
       showErrorToast(error);
     }

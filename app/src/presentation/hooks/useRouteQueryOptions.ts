@@ -1,5 +1,4 @@
-import type { RouteContract, RouteInput, RouteOutput } from '@gareichi/core/api/routeContract';
-import type { ApiClient, CallArguments } from '@gareichi/core/client/apiClient';
+import type { RouteContract, RouteInput } from '@gareichi/core/api/routeContract';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useUserId } from './useUserId';
@@ -27,20 +26,6 @@ interface RouteQueryOptions {
   refetchInterval: number | undefined;
   placeholderData: typeof keepPreviousData | undefined;
   staleTime?: number;
-}
-
-/** The first element of the key of every query on `route`. */
-export function getRouteKey(route: RouteContract): string {
-  return `${route.method} ${route.path}`;
-}
-
-/** Calls `route` with an `input` that the calling hook's signature has already checked. */
-export function callRoute<Route extends RouteContract>(
-  api: ApiClient,
-  route: Route,
-  input: unknown,
-): Promise<RouteOutput<Route>> {
-  return api.call(route, ...([input] as CallArguments<Route>));
 }
 
 /** A covered screen neither polls nor refetches, and a guest never calls a member's route. */

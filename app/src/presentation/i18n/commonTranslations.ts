@@ -32,9 +32,6 @@ export const commonTranslations = defineTranslations({
     },
     errors: {
       loadFailed: '読み込めませんでした',
-      offline: 'インターネットに接続されていません。接続してからもう一度お試しください。',
-      retry: '通信に失敗しました。しばらくしてからもう一度お試しください。',
-      unexpected: '処理を完了できませんでした。もう一度お試しください。',
     },
     session: {
       expired: 'ログインの有効期限が切れました。もう一度ログインしてください。',
@@ -79,9 +76,6 @@ export const commonTranslations = defineTranslations({
     },
     errors: {
       loadFailed: "Couldn't load this",
-      offline: 'You have no connection. Reconnect and try again.',
-      retry: "We couldn't reach the server. Please try again in a moment.",
-      unexpected: "That didn't work. Please try again.",
     },
     session: {
       expired: 'Your sign-in has expired. Please sign in again.',

@@ -1,6 +1,7 @@
 import { configRoutes } from '@gareichi/core/api/configRoutes';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useApi } from '../../hooks/useServices';
 import { useErrorToast } from '../../hooks/useToast';
 
@@ -15,6 +16,7 @@ interface OperatorPages {
 export function useOperatorPages(): OperatorPages {
   const { t } = useTranslation('auth');
   const api = useApi();
+  const language = useLanguage();
   const navigation = useAppNavigation();
   const showErrorToast = useErrorToast();
 
@@ -28,6 +30,7 @@ export function useOperatorPages(): OperatorPages {
         .call(configRoutes.getConfig)
         .then(config => openPage(config[`${page}Url`], t(`legal.${page}`)), showErrorToast);
     },
-    openTraderRegistration: () => openPage('/console/', t('registerAsTrader')),
+    openTraderRegistration: () =>
+      openPage(`/console/application?lang=${language}`, t('registerAsTrader')),
   };
 }
