@@ -125,5 +125,8 @@ test('"Register as trader" opens the console in the in-app browser', async ({
 
   await activeScreen.getByRole('button', { name: 'Register as trader' }).click();
 
-  await expect(activeScreen.locator('iframe')).toHaveAttribute('src', /\/console\/$/);
+  await expect(activeScreen.locator('iframe')).toHaveAttribute(
+    'src',
+    /\/console\/application\?lang=en$/,
+  );
 });
