@@ -28,7 +28,7 @@ export function useZodForm<Input extends FieldValues, Output>(
 export function showFormError<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   error: unknown,
-  fieldByReason: Partial<Record<ReasonCode, FieldPath<NoInfer<Values>>>> = {},
+  fieldByReason: Partial<Record<ReasonCode, FieldPath<Values>>> = {},
 ): void {
   const fieldErrors = getFormFieldErrors(error, form.getValues(), fieldByReason);
   if (fieldErrors.length === 0) {
