@@ -47,7 +47,17 @@ function findDayRange(text: string): string | undefined {
   return DAY_RANGE_PATTERN.exec(text.normalize('NFKC'))?.slice(1).join('-');
 }
 
-const ID_LOOKUPS: Partial<Record<FieldColumn, (text: string) => string | undefined>> = {
+/** Reads `12,000.00` as a whole number. `12.000` stays as it is, because it is ambiguous. */
+function removeZeroFraction(text: string): string {
+  return text.replace(/\.00?$/, '');
+}
+
+/** Undoes the number format that makes a spreadsheet write the year 2008 as `2,008`. */
+function removeYearFormat(text: string): string {
+  return removeZeroFraction(text).replace(/^(\d)[, ](?=\d{3}$)/, '$1');
+}
+
+const CONVERTERS: Partial<Record<FieldColumn, (text: string) => string | undefined>> = {
   categoryId: createOptionLookup(CATEGORY_LABELS),
   condition: createOptionLookup(CONDITION_LABELS, {
     new: ['新品', '未使用'],
@@ -64,12 +74,19 @@ const ID_LOOKUPS: Partial<Record<FieldColumn, (text: string) => string | undefin
     getPrefectureLabel(prefecture, 'en'),
   ]),
   daysToShip: findDayRange,
+  price: removeZeroFraction,
+  yearFrom: removeYearFormat,
+  yearTo: removeYearFormat,
   bikeMaker: createOptionLookup({ [UNIVERSAL_FITMENT]: UNIVERSAL_FITMENT_LABEL }),
 };
 
 /** Converts a cell to the API's value. Unknown text is passed on, for the schema to judge. */
 export function toFieldValue(column: FieldColumn, text: string): string | undefined {
-  return text === '' ? undefined : (ID_LOOKUPS[column]?.(text) ?? text);
+  if (column === 'description') {
+    return text;
+  }
+  const singleLine = text.replace(/[\n\t\u00A0]+/g, ' ');
+  return singleLine === '' ? undefined : (CONVERTERS[column]?.(singleLine) ?? singleLine);
 }
 
 /** Returns the labels that `column` accepts, or `undefined` if it has no short list of them. */
@@ -92,10 +109,10 @@ export function describeLostValue(column: FieldColumn, text: string): LocalizedT
       en: 'Some characters are garbled. Enter them again and save as "CSV UTF-8"',
     };
   }
-  if (column === 'partNumber' && EXPONENT_PATTERN.test(text)) {
+  if ((column === 'partNumber' || column === 'price') && EXPONENT_PATTERN.test(text)) {
     return {
-      ja: `Excelが品番を指数表記（${text}）に変換し、桁が失われています。列の表示形式を「文字列」にして入力し直してください`,
-      en: `Excel turned this part number into scientific notation (${text}) and lost digits. Format the column as Text and enter it again`,
+      ja: `Excelが値を指数表記（${text}）に変換したため、元の数字がわかりません。列の表示形式を「文字列」にして入力し直してください`,
+      en: `Excel turned this into scientific notation (${text}), which hides its digits. Format the column as Text and enter it again`,
     };
   }
   if (column === 'partNumber' && DATE_PATTERN.test(text)) {

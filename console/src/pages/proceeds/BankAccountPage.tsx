@@ -6,7 +6,6 @@ import {
   getFormLayout,
   previewHolderKana,
 } from '@gareichi/core/bank/bankAccountForm';
-import { hasReasonCode } from '@gareichi/core/client/apiError';
 import { toOptions } from '@gareichi/core/i18n/options';
 import { Button, Card, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -20,8 +19,8 @@ import { Page } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { showFormError, useZodForm } from '../../hooks/useZodForm';
+import { ReauthenticationPrompt } from '../auth/ReauthenticationPrompt';
 import { DirectorySelect } from './DirectorySelect';
-import { PasswordDialog } from './PasswordDialog';
 
 const NUMBER_FIELD_NAMES = {
   standard: ['accountNo'],
@@ -43,11 +42,7 @@ export function BankAccountPage(): ReactNode {
       showSuccessToast(t('saved'));
       return navigate('/trader/proceeds');
     },
-    onError(error) {
-      if (!hasReasonCode(error, 'reauthentication_required')) {
-        showFormError(form, error);
-      }
-    },
+    onError: error => showFormError(form, error),
   });
   const submit = form.handleSubmit(body => save.mutate({ body }));
 
@@ -107,9 +102,7 @@ export function BankAccountPage(): ReactNode {
           </Stack>
         </Form>
       </Card>
-      {hasReasonCode(save.error, 'reauthentication_required') && (
-        <PasswordDialog onAuthenticated={() => void submit()} onClose={save.reset} />
-      )}
+      <ReauthenticationPrompt mutation={save} />
     </Page>
   );
 }
