@@ -1,4 +1,4 @@
-import { DELETION_BLOCKER_TEXTS } from '@gareichi/core/accounts/deletionBlockers';
+import { DELETION_BLOCKER_TEXTS } from '@gareichi/core/accounts/deletionRules';
 import { profileRoutes } from '@gareichi/core/api/profileRoutes';
 import { formatYen } from '@gareichi/core/money/formatYen';
 import { Alert, Stack, Text } from '@mantine/core';
