@@ -2,7 +2,6 @@ import { defineTranslations } from '@gareichi/core/i18n/defineTranslations';
 
 export const authTranslations = defineTranslations({
   ja: {
-    reauthentication: { title: 'パスワードをもう一度入力してください', submit: '続ける' },
     email: 'メールアドレス',
     phone: '携帯電話番号',
     password: 'パスワード',
@@ -37,7 +36,6 @@ export const authTranslations = defineTranslations({
     reauthentication: { title: '本人確認', submit: '続ける' },
   },
   en: {
-    reauthentication: { title: 'Enter your password again', submit: 'Continue' },
     email: 'Email',
     phone: 'Mobile number',
     password: 'Password',
