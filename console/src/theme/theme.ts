@@ -6,7 +6,6 @@ import {
   createTheme,
   type CSSVariablesResolver,
   InputWrapper,
-  Modal,
   Table,
 } from '@mantine/core';
 
@@ -42,8 +41,9 @@ export const theme = createTheme({
         bg: 'var(--mantine-color-body)',
       },
     }),
-    InputWrapper: InputWrapper.extend({ defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } }),
-    Modal: Modal.extend({ defaultProps: { centered: true, radius: 24, padding: 'lg' } }),
+    InputWrapper: InputWrapper.extend({
+      defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
+    }),
     Table: Table.extend({ defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'md' } }),
   },
 });

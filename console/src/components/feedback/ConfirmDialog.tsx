@@ -1,7 +1,8 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Form } from '../form/Form';
+import { Dialog } from './Dialog';
 
 export interface ConfirmDialogProps {
   title: string;
@@ -28,14 +29,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
 
   return (
-    <Modal
-      opened
-      size={isWide ? 'lg' : 'md'}
-      title={title}
-      onClose={onClose}
-      closeOnClickOutside={false}
-      withCloseButton={false}
-    >
+    <Dialog size={isWide ? 'lg' : 'md'} title={title} onClose={onClose}>
       <Form onSubmit={onConfirm}>
         <Stack>
           {children}
@@ -49,6 +43,6 @@ export function ConfirmDialog({
           </Group>
         </Stack>
       </Form>
-    </Modal>
+    </Dialog>
   );
 }

@@ -1,9 +1,10 @@
 import { type TraderDocument, traderRoutes } from '@gareichi/core/api/traderRoutes';
-import { Button, Image, Modal } from '@mantine/core';
+import { Button, Image } from '@mantine/core';
 import { Download, FileImage } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveFile } from '../../api/files';
+import { Dialog } from '../../components/feedback/Dialog';
 import { useApiMutation } from '../../hooks/useApiMutation';
 
 /** Shows a photo in a dialog. A PDF is downloaded, so that its content never runs in our origin. */
@@ -30,7 +31,7 @@ export function DocumentButton({ document }: { document: TraderDocument }): Reac
       {imageUrl && (
         <Modal opened size="xl" title={document.fileName} closeButtonProps={{ 'aria-label': t('actions.close') }} onClose={() => closeImage(imageUrl)}>
           <Image src={imageUrl} alt={document.fileName} />
-        </Modal>
+        <Button variant="default" mt="md" onClick={() => closeImage(imageUrl)}>{t('actions.close')}</Button></Dialog>
       )}
     </>
   );
