@@ -14,7 +14,9 @@ export function DocumentButton({ document }: { document: TraderDocument }): Reac
   const isPhoto = document.contentType.startsWith('image/');
   const download = useApiMutation(traderRoutes.getDocument, {
     onSuccess: bytes =>
-      isPhoto ? setImageUrl(URL.createObjectURL(new Blob([bytes], { type: document.contentType }))) : saveFile(bytes, document.fileName),
+      isPhoto
+        ? setImageUrl(URL.createObjectURL(new Blob([bytes], { type: document.contentType })))
+        : saveFile(bytes, document.fileName),
   });
   const Icon = isPhoto ? FileImage : Download;
 
@@ -25,13 +27,22 @@ export function DocumentButton({ document }: { document: TraderDocument }): Reac
 
   return (
     <>
-      <Button variant="light" maw="100%" leftSection={<Icon size={16} aria-hidden />} loading={download.isPending} onClick={() => download.mutate({ params: { id: document.id } })}>
+      <Button
+        variant="light"
+        maw="100%"
+        leftSection={<Icon size={16} aria-hidden />}
+        loading={download.isPending}
+        onClick={() => download.mutate({ params: { id: document.id } })}
+      >
         {document.fileName}
       </Button>
       {imageUrl && (
-        <Modal opened size="xl" title={document.fileName} closeButtonProps={{ 'aria-label': t('actions.close') }} onClose={() => closeImage(imageUrl)}>
+        <Dialog size="xl" title={document.fileName} onClose={() => closeImage(imageUrl)}>
           <Image src={imageUrl} alt={document.fileName} />
-        <Button variant="default" mt="md" onClick={() => closeImage(imageUrl)}>{t('actions.close')}</Button></Dialog>
+          <Button variant="default" mt="md" onClick={() => closeImage(imageUrl)}>
+            {t('actions.close')}
+          </Button>
+        </Dialog>
       )}
     </>
   );
