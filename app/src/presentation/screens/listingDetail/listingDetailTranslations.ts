@@ -26,7 +26,7 @@ export const listingDetailTranslations = defineTranslations({
       write: 'コメントを書く',
       emptyTitle: 'コメントはまだありません',
       emptyHint: '適合や状態など、気になることは購入前に確認しましょう。',
-      publicHint: 'コメントは公開されます。連絡先は書かないでください。',
+      publicHint: '公開されるため、連絡先は書かないでください。',
       send: '送信',
       signIn: 'ログインしてコメントする',
       delete: '{{nickname}}さんのコメントを削除',

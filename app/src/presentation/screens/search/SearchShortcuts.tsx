@@ -70,7 +70,7 @@ export function SearchShortcuts({
               style={styles.tile}
             >
               <Icon icon={CATEGORY_ICONS[category]} size="large" color="action" />
-              <AppText variant="chip" bold style={styles.tileLabel}>
+              <AppText variant="chip" bold align="center">
                 {CATEGORY_LABELS[category][language]}
               </AppText>
             </SpringPressable>
@@ -105,19 +105,17 @@ function Section({ title, children }: PropsWithChildren<{ title: string }>): Rea
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
   recentSearch: { marginRight: -spacing.md },
   tile: {
     flexBasis: '40%',
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.field,
-    paddingHorizontal: spacing.md,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 10,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
-  tileLabel: { flex: 1 },
   makers: { columnGap: spacing.sm },
 }));
