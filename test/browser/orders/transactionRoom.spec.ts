@@ -62,7 +62,7 @@ test('reporting a problem puts the order on hold', async ({ server, openApp }) =
   await expect(page.getByRole('button', { name: 'Mark as received' })).toBeHidden();
 });
 
-test('the buyer of an unshipped cash order cancels and is asked for an account', async ({
+test('the buyer of an unshipped cash order cancels and gives an account for the refund', async ({
   server,
   openApp,
 }) => {
@@ -74,8 +74,15 @@ test('the buyer of an unshipped cash order cancels and is asked for an account',
   await page.getByRole('button', { name: 'Cancel and refund' }).click();
   await expect(page.getByText('which bank account should receive ¥12,108')).toBeVisible();
   await page.getByRole('button', { name: 'Add an account for the refund' }).click();
+  await page.getByRole('button', { name: /^Bank/ }).click();
+  await page.getByRole('radio', { name: 'みずほ銀行' }).click();
+  await page.getByRole('button', { name: /^Branch/ }).click();
+  await page.getByRole('radio', { name: /^東京営業部/ }).click();
+  await page.getByRole('textbox', { name: 'Account number' }).fill('1234567');
+  await page.getByRole('textbox', { name: 'Account holder' }).fill('やまだ たろう');
+  await page.getByRole('button', { name: 'Refund to this account' }).click();
 
-  await expect(page.getByRole('button', { name: 'Refund to this account' })).toBeVisible();
+  await expect(page.getByText('We are refunding ¥12,108')).toBeVisible();
 });
 
 test('a message notification opens the conversation, where the reader replies', async ({

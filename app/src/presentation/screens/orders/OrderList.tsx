@@ -48,7 +48,7 @@ export function OrderList({ role, header }: { role: OrderRole; header?: ReactNod
   );
 }
 
-export function OrderRow({ order, role }: { order: OrderSummary; role: OrderRole }): ReactElement {
+function OrderRow({ order, role }: { order: OrderSummary; role: OrderRole }): ReactElement {
   const language = useLanguage();
   const navigation = useAppNavigation();
   const styles = useStyles();
