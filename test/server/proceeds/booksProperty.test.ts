@@ -14,7 +14,7 @@ import { startSuiteServer } from '../../support/startSuiteServer';
 const server = await startSuiteServer();
 const staff = await createMember(server, { isStaff: true });
 
-/** One seller's activity, and the balance that it implies by the spec's arithmetic. */
+/** One seller's activity, and the balance that it should leave. */
 interface Scenario {
   seller: Member;
   buyer: Member;

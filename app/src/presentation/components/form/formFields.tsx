@@ -23,7 +23,7 @@ interface BoundField {
   ref: Ref<FieldHandle>;
 }
 
-function useBoundField<Values extends FieldValues, Output>(
+export function useBoundField<Values extends FieldValues, Output>(
   binding: FormBinding<Values, Output>,
 ): BoundField {
   const { field, fieldState } = useController(binding);

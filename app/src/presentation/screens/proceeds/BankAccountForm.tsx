@@ -11,10 +11,15 @@ import {
 import type { BankAccountInput } from '@gareichi/core/bank/bankAccountInput';
 import { toOptions } from '@gareichi/core/i18n/options';
 import { useState, type ReactElement } from 'react';
-import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
-import { FormChoicePills, FormMaskedField, FormTextField } from '../../components/form/formFields';
+import {
+  FormChoicePills,
+  FormMaskedField,
+  FormTextField,
+  useBoundField,
+} from '../../components/form/formFields';
 import { PickerField } from '../../components/form/PickerField';
 import { Sheet } from '../../components/layout/Sheet';
 import { Column } from '../../components/layout/Stack';
@@ -37,8 +42,8 @@ export function BankAccountForm({ form }: { form: BankAccountFormState }): React
   const { t } = useTranslation('bank');
   const language = useLanguage();
   const { control } = form;
-  const bankField = useController({ control, name: 'bankCode' });
-  const branchField = useController({ control, name: 'branchCode' });
+  const { ref: bankRef, ...bankField } = useBoundField({ control, name: 'bankCode' });
+  const { ref: branchRef, ...branchField } = useBoundField({ control, name: 'branchCode' });
   const [layout, typedHolder] = useWatch({ control, name: ['layout', 'holderKana'] });
   const [bank, setBank] = useState<DirectoryChoice>();
   const [branch, setBranch] = useState<DirectoryChoice>();
@@ -52,13 +57,13 @@ export function BankAccountForm({ form }: { form: BankAccountFormState }): React
       form.setValue('branchCode', '');
       setBranch(undefined);
     }
-    bankField.field.onChange(choice.code);
+    bankField.onChange(choice.code);
     setBank(choice);
     setIsBankSheetOpen(false);
   }
 
   function selectBranch(choice: DirectoryChoice): void {
-    branchField.field.onChange(choice.code);
+    branchField.onChange(choice.code);
     setBranch(choice);
     setIsBranchSheetOpen(false);
   }
@@ -66,20 +71,20 @@ export function BankAccountForm({ form }: { form: BankAccountFormState }): React
   return (
     <Column gap="field">
       <PickerField
-        ref={bankField.field.ref}
+        ref={bankRef}
         label={t('bank')}
         value={bank && formatDirectoryChoice(bank)}
-        error={bankField.fieldState.error?.message}
+        error={bankField.error}
         onPress={() => setIsBankSheetOpen(true)}
       />
       {layout === 'standard' && (
         <>
           <PickerField
-            ref={branchField.field.ref}
+            ref={branchRef}
             label={t('branch')}
             value={branch && formatDirectoryChoice(branch)}
             placeholder={bank ? undefined : t('chooseBankFirst')}
-            error={branchField.fieldState.error?.message}
+            error={branchField.error}
             onPress={() => (bank ? setIsBranchSheetOpen(true) : setIsBankSheetOpen(true))}
           />
           {(bank?.name === null || branch?.name === null) && (
