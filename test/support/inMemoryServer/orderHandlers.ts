@@ -68,7 +68,7 @@ export function applyAction(
   } else if (enteredStatus === 'completed') {
     order.completedAt = now;
     const entry = { id: randomUUID(), amount: order.sellerNet, createdAt: now };
-    order.seller.ledger.unshift({ ...entry, kind: 'sale', sale: { ...order, orderId: order.id } });
+    order.seller.ledger.unshift({ ...entry, kind: 'sale', sale: order });
   }
 }
 

@@ -39,10 +39,9 @@ export const proceedsHandlers = [
       bankAccount: caller.bankAccount,
     };
   }),
-  implementMemoryRoute(proceedsRoutes.listPendingSales, ({ caller, query }, state) => {
-    const sales = listPendingSales(state, caller).map(order => ({ ...order, orderId: order.id }));
-    return toPage(sales, query);
-  }),
+  implementMemoryRoute(proceedsRoutes.listPendingSales, ({ caller, query }, state) =>
+    toPage(listPendingSales(state, caller), query),
+  ),
   implementMemoryRoute(proceedsRoutes.listHistory, ({ caller, query }) =>
     toPage(caller.ledger, query),
   ),

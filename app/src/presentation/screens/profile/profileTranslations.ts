@@ -4,7 +4,7 @@ export const profileTranslations = defineTranslations({
   ja: {
     title: 'プロフィール',
     nickname: 'ニックネーム',
-    nicknameHint: 'ほかの会員に表示されます。本名でなくてかまいません',
+    nicknameHint: '本名の代わりに、ほかの会員に表示されます',
     choosePhoto: '写真を選ぶ',
     removePhoto: '写真を削除',
     libraryUnavailable: '写真ライブラリを開けませんでした',

@@ -23,7 +23,7 @@ export const settingsTranslations = defineTranslations({
     password: {
       title: 'パスワードの変更',
       create: 'パスワードの設定',
-      explanation: 'ほかの端末は、すべてログアウトします。',
+      explanation: 'ほかの端末はログアウトします。',
       submit: '変更する',
       saved: 'パスワードを変更しました',
     },
