@@ -13,7 +13,10 @@ export function saveFile(contents: BlobPart, fileName: string): void {
 }
 
 /** Builds the input of an upload route. Throws the route's own refusal if `file` is too large. */
-export function createUploadInput({ upload }: Required<Pick<RouteContract, 'upload'>>, file: File): { form: FormData } {
+export function createUploadInput(
+  { upload }: Required<Pick<RouteContract, 'upload'>>,
+  file: File,
+): { form: FormData } {
   if (file.size > upload.maxBytes) {
     const refusal = new RequestError(upload.tooLargeCode);
     throw new ApiError(refusal.status, refusal.toBody(getLanguage()));

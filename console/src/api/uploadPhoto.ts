@@ -13,10 +13,13 @@ const limitUploads = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
 /** Queues the upload of `file`. Aborting `signal` drops it if it has not finished. */
 export function uploadPhoto(file: File, signal?: AbortSignal): Promise<Photo> {
   return limitUploads(() =>
-    pRetry(() => api.call(mediaRoutes.uploadPhoto, createUploadInput(mediaRoutes.uploadPhoto, file)), {
-      retries: RETRY_COUNT,
-      shouldRetry: ({ error }) => isRetryableError(error),
-      signal,
-    }),
+    pRetry(
+      () => api.call(mediaRoutes.uploadPhoto, createUploadInput(mediaRoutes.uploadPhoto, file)),
+      {
+        retries: RETRY_COUNT,
+        shouldRetry: ({ error }) => isRetryableError(error),
+        signal,
+      },
+    ),
   );
 }

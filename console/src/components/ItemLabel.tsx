@@ -19,8 +19,18 @@ export function ItemLabel({ name, photo, caption, to }: ItemLabelProps): ReactNo
         <ImageOff size={18} aria-hidden />
       </Avatar>
       <div>
-        {to ? <TextLink to={to}>{name}</TextLink> : <Text size="sm" fw={700}>{name}</Text>}
-        {caption && <Text size="xs" c="dimmed">{caption}</Text>}
+        {to ? (
+          <TextLink to={to}>{name}</TextLink>
+        ) : (
+          <Text size="sm" fw={700}>
+            {name}
+          </Text>
+        )}
+        {caption && (
+          <Text size="xs" c="dimmed">
+            {caption}
+          </Text>
+        )}
       </div>
     </Group>
   );

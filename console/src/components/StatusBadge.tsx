@@ -29,6 +29,13 @@ interface StatusBadgeProps<Status extends string> {
   labels: Record<NoInfer<Status>, LocalizedText>;
 }
 
-export function StatusBadge<Status extends string>({ status, labels }: StatusBadgeProps<Status>): ReactNode {
-  return <Badge component="span" color={STATUS_COLORS[status] ?? 'gray'}>{labels[status][useLanguage()]}</Badge>;
+export function StatusBadge<Status extends string>({
+  status,
+  labels,
+}: StatusBadgeProps<Status>): ReactNode {
+  return (
+    <Badge component="span" color={STATUS_COLORS[status] ?? 'gray'}>
+      {labels[status][useLanguage()]}
+    </Badge>
+  );
 }

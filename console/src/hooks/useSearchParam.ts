@@ -18,7 +18,10 @@ export function useSearchParam(name: string): [value: string, setValue: (value: 
 }
 
 /** Returns the search parameter `name` if it is one of `options`. */
-export function useOptionParam<Option extends string>(name: string, options: readonly Option[]): Option | undefined {
+export function useOptionParam<Option extends string>(
+  name: string,
+  options: readonly Option[],
+): Option | undefined {
   const [value] = useSearchParam(name);
   return options.find(option => option === value);
 }

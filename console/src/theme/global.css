@@ -1,3 +1,8 @@
+/* Keeps a focused field and its label clear of the fixed header. */
+html {
+  scroll-padding-top: 7rem;
+}
+
 body {
   overflow-wrap: anywhere;
 }
@@ -31,6 +36,11 @@ body {
   margin-bottom: 0.25rem;
   color: var(--color-label);
   font-weight: 700;
+}
+
+.mantine-InputWrapper-error,
+.mantine-InputWrapper-description {
+  line-height: 1.5;
 }
 
 .mantine-Modal-title {

@@ -30,6 +30,7 @@ export const ERROR_COLUMN_LABEL: LocalizedText = { ja: 'エラー内容', en: 'E
 
 const MIN_KNOWN_COLUMN_COUNT = 3;
 export const MAX_COLUMN_COUNT = 256;
+export const MAX_HEADER_LINE = 100;
 const HEADER_NOTE_PATTERN = /[(（](必須|任意|円|税込|required|optional|yen|JPY)[)）]$/i;
 
 function isFieldColumn(column: ImportColumn): column is FieldColumn {

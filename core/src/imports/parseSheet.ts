@@ -6,6 +6,7 @@ import {
   type ImportColumn,
   isHeaderRow,
   MAX_COLUMN_COUNT,
+  MAX_HEADER_LINE,
   REQUIRED_COLUMNS,
 } from './importColumns';
 import { MAX_IMPORT_ROW_COUNT } from './importLimits';
@@ -53,7 +54,7 @@ function assertRequiredColumns({ header, columnIndexes }: ImportSheet): void {
 
 /** Finds the header and the item rows. Throws a `RequestError` if the file as a whole is unusable. */
 export function parseSheet(rows: SheetRow[]): ImportSheet {
-  const header = rows.slice(0, MAX_IMPORT_ROW_COUNT).find(row => isHeaderRow(row.cells));
+  const header = rows.find(row => row.line <= MAX_HEADER_LINE && isHeaderRow(row.cells));
   if (!header) {
     throw new RequestError(rows.length === 0 ? 'import_no_rows' : 'import_invalid_header');
   }

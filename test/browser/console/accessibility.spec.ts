@@ -83,6 +83,12 @@ test("staff's pages are accessible", async ({ openConsole, server }) => {
   );
 });
 
+test('the application form is accessible', async ({ openConsole, server }) => {
+  await expectAccessiblePage(
+    await openConsole('/application', { member: await createMember(server) }),
+  );
+});
+
 test('the import preview is accessible', async ({ openConsole, server }) => {
   const page = await openConsole('/trader/import', { member: await createTrader(server) });
   await page

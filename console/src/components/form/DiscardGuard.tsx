@@ -13,7 +13,13 @@ export function DiscardGuard(): ReactNode {
 
   return (
     blocker.state === 'blocked' && (
-      <ConfirmDialog title={t('discard.title')} confirmLabel={t('discard.confirm')} isDestructive onConfirm={() => blocker.proceed()} onClose={() => blocker.reset()}>
+      <ConfirmDialog
+        title={t('discard.title')}
+        confirmLabel={t('discard.confirm')}
+        isDestructive
+        onConfirm={() => blocker.proceed()}
+        onClose={() => blocker.reset()}
+      >
         <Text>{t('discard.message')}</Text>
       </ConfirmDialog>
     )

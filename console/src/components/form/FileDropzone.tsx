@@ -13,13 +13,28 @@ interface FileDropzoneProps {
   onDrop: (files: File[]) => void;
 }
 
-export function FileDropzone({ icon: Icon, label, hint, suggestedTypes, isLoading, onDrop }: FileDropzoneProps): ReactNode {
+export function FileDropzone({
+  icon: Icon,
+  label,
+  hint,
+  suggestedTypes,
+  isLoading,
+  onDrop,
+}: FileDropzoneProps): ReactNode {
   return (
-    <Dropzone onDrop={onDrop} loading={isLoading} useFsAccessApi={false} inputProps={{ 'aria-label': label, accept: suggestedTypes.join(',') }} radius="lg">
+    <Dropzone
+      onDrop={onDrop}
+      loading={isLoading}
+      useFsAccessApi={false}
+      inputProps={{ 'aria-label': label, accept: suggestedTypes.join(',') }}
+      radius="lg"
+    >
       <Stack align="center" gap={4} py="md" ta="center">
         <Icon size={28} color="var(--mantine-color-blue-text)" aria-hidden />
         <Text fw={700}>{label}</Text>
-        <Text size="sm" c="dimmed">{hint}</Text>
+        <Text size="sm" c="dimmed">
+          {hint}
+        </Text>
       </Stack>
     </Dropzone>
   );

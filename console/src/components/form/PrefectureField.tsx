@@ -4,7 +4,9 @@ import type { FieldValues } from 'react-hook-form';
 import { useLanguage } from '../../hooks/useLanguage';
 import { type FieldProps, SelectField } from './fields';
 
-export function PrefectureField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>): ReactNode {
+export function PrefectureField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>,
+): ReactNode {
   const language = useLanguage();
   const options = PREFECTURES.map(value => ({ value, label: getPrefectureLabel(value, language) }));
   return <SelectField {...props} options={options} />;

@@ -17,7 +17,7 @@ interface DataTableProps<Row> {
   getRowKey: (row: Row) => Key;
 }
 
-const WRAPPING_CELL_STYLE = { minWidth: 200, overflowWrap: 'anywhere' } as const;
+const WRAPPING_CELL_STYLE = { minWidth: 240, overflowWrap: 'anywhere' } as const;
 const SINGLE_LINE_CELL_STYLE = { whiteSpace: 'nowrap' } as const;
 
 export function DataTable<Row>({

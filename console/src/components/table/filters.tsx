@@ -17,8 +17,18 @@ export function KeywordFilter({ label }: { label: string }): ReactNode {
     <Box role="search" flex="1 1 280px" maw={520}>
       <Form onSubmit={() => setKeywords(inputRef.current?.value ?? '')}>
         <Group gap="xs" align="flex-end" wrap="nowrap">
-          <TextInput key={keywords} ref={inputRef} type="search" label={label} defaultValue={keywords} leftSection={<Search size={16} aria-hidden />} flex={1} />
-          <Button type="submit" variant="light" h={44}>{t('actions.search')}</Button>
+          <TextInput
+            key={keywords}
+            ref={inputRef}
+            type="search"
+            label={label}
+            defaultValue={keywords}
+            leftSection={<Search size={16} aria-hidden />}
+            flex={1}
+          />
+          <Button type="submit" variant="light" h={44}>
+            {t('actions.search')}
+          </Button>
         </Group>
       </Form>
     </Box>
@@ -33,7 +43,12 @@ interface OptionFilterProps<Option extends string> {
   optionLabels: Record<NoInfer<Option>, LocalizedText>;
 }
 
-export function OptionFilter<Option extends string>({ name, label, options, optionLabels }: OptionFilterProps<Option>): ReactNode {
+export function OptionFilter<Option extends string>({
+  name,
+  label,
+  options,
+  optionLabels,
+}: OptionFilterProps<Option>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [value, setValue] = useSearchParam(name);
@@ -42,7 +57,10 @@ export function OptionFilter<Option extends string>({ name, label, options, opti
     <NativeSelect
       label={label}
       miw={160}
-      data={[{ value: '', label: t('table.all') }, ...options.map(option => ({ value: option, label: optionLabels[option][language] }))]}
+      data={[
+        { value: '', label: t('table.all') },
+        ...options.map(option => ({ value: option, label: optionLabels[option][language] })),
+      ]}
       value={value}
       onChange={event => setValue(event.currentTarget.value)}
     />

@@ -8,7 +8,13 @@ import { Section } from '../../components/Section';
 import { useLanguage } from '../../hooks/useLanguage';
 import { DocumentButton } from './DocumentButton';
 
-export function ApplicationDetails({ application, editButton }: { application: TraderApplication; editButton?: ReactNode }): ReactNode {
+export function ApplicationDetails({
+  application,
+  editButton,
+}: {
+  application: TraderApplication;
+  editButton?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation('application');
   const language = useLanguage();
 
@@ -19,7 +25,9 @@ export function ApplicationDetails({ application, editButton }: { application: T
       </Section>
       <Section title={t('documents.title')}>
         <Group gap="xs">
-          {application.documents.map(document => <DocumentButton key={document.id} document={document} />)}
+          {application.documents.map(document => (
+            <DocumentButton key={document.id} document={document} />
+          ))}
         </Group>
       </Section>
     </>

@@ -1,7 +1,14 @@
-import { type TraderApplication, type TraderDocument, traderRoutes } from '@gareichi/core/api/traderRoutes';
+import {
+  type TraderApplication,
+  type TraderDocument,
+  traderRoutes,
+} from '@gareichi/core/api/traderRoutes';
 import { PHOTO_MIME_TYPES } from '@gareichi/core/media/photoLimits';
 import { MAX_DOCUMENT_COUNT, MAX_DOCUMENT_MEGABYTES } from '@gareichi/core/traders/documentLimits';
-import { getRegistrationKind, normalizeRegistrationNo } from '@gareichi/core/traders/registrationNumber';
+import {
+  getRegistrationKind,
+  normalizeRegistrationNo,
+} from '@gareichi/core/traders/registrationNumber';
 import { traderApplicationInputSchema } from '@gareichi/core/traders/traderApplication';
 import { Button, CloseButton, Group, Input, Stack } from '@mantine/core';
 import { FileUp } from 'lucide-react';
@@ -23,10 +30,17 @@ import { ContactFields } from './ContactFields';
 import { DocumentButton } from './DocumentButton';
 
 function uploadDocument(file: File): Promise<TraderDocument> {
-  return api.call(traderRoutes.uploadDocument, createUploadInput(traderRoutes.uploadDocument, file));
+  return api.call(
+    traderRoutes.uploadDocument,
+    createUploadInput(traderRoutes.uploadDocument, file),
+  );
 }
 
-export function ApplicationForm({ rejectedApplication }: { rejectedApplication?: TraderApplication }): ReactNode {
+export function ApplicationForm({
+  rejectedApplication,
+}: {
+  rejectedApplication?: TraderApplication;
+}): ReactNode {
   const { t } = useTranslation('application');
   const [documents, setDocuments] = useState(rejectedApplication?.documents ?? []);
   const form = useZodForm(traderApplicationInputSchema, {
@@ -43,17 +57,35 @@ export function ApplicationForm({ rejectedApplication }: { rejectedApplication?:
     documentIds.field.onChange(nextDocuments.map(document => document.id));
   }
 
-  const uploads = useFileUploads(uploadDocument, added => updateDocuments([...documents, ...added]));
-  const submission = useApiMutation(traderRoutes.submitApplication, { onError: error => showFormError(form, error) });
+  const uploads = useFileUploads(uploadDocument, added =>
+    updateDocuments([...documents, ...added]),
+  );
+  const submission = useApiMutation(traderRoutes.submitApplication, {
+    onError: error => showFormError(form, error),
+  });
 
   return (
     <Form onSubmit={form.handleSubmit(body => submission.mutate({ body }))}>
       <Stack gap="lg">
         <Section title={t('business.title')} description={t('business.description')}>
-          <TextField control={control} name="businessName" label={t('fields.businessName')} autoComplete="organization" />
-          <TextField control={control} name="registrationNo" label={t('fields.registrationNo')} description={t('fields.registrationNoHint')} />
+          <TextField
+            control={control}
+            name="businessName"
+            label={t('fields.businessName')}
+            autoComplete="organization"
+          />
+          <TextField
+            control={control}
+            name="registrationNo"
+            label={t('fields.registrationNo')}
+            description={t('fields.registrationNoHint')}
+          />
           {getRegistrationKind(registrationNo) === 'dealer_license' && (
-            <PrefectureField control={control} name="licensePrefecture" label={t('fields.licensePrefecture')} />
+            <PrefectureField
+              control={control}
+              name="licensePrefecture"
+              label={t('fields.licensePrefecture')}
+            />
           )}
           <FormProvider {...form}>
             <ContactFields />
@@ -64,7 +96,10 @@ export function ApplicationForm({ rejectedApplication }: { rejectedApplication?:
           <FileDropzone
             icon={FileUp}
             label={t('documents.add')}
-            hint={t('documents.hint', { maxCount: MAX_DOCUMENT_COUNT, maxMegabytes: MAX_DOCUMENT_MEGABYTES })}
+            hint={t('documents.hint', {
+              maxCount: MAX_DOCUMENT_COUNT,
+              maxMegabytes: MAX_DOCUMENT_MEGABYTES,
+            })}
             suggestedTypes={['application/pdf', ...PHOTO_MIME_TYPES]}
             isLoading={uploads.isPending}
             onDrop={files => uploads.mutate(files)}
@@ -72,13 +107,24 @@ export function ApplicationForm({ rejectedApplication }: { rejectedApplication?:
           {documents.map(document => (
             <Group key={document.id} gap="xs" wrap="nowrap">
               <DocumentButton document={document} />
-              <CloseButton aria-label={t('documents.remove', { fileName: document.fileName })} onClick={() => updateDocuments(documents.filter(other => other !== document))} />
+              <CloseButton
+                aria-label={t('documents.remove', { fileName: document.fileName })}
+                onClick={() => updateDocuments(documents.filter(other => other !== document))}
+              />
             </Group>
           ))}
-          {documentIds.fieldState.error && <Input.Error role="alert">{documentIds.fieldState.error.message}</Input.Error>}
+          {documentIds.fieldState.error && (
+            <Input.Error role="alert">{documentIds.fieldState.error.message}</Input.Error>
+          )}
         </Section>
 
-        <Button type="submit" size="md" w={{ xs: 'fit-content' }} disabled={uploads.isPending} loading={submission.isPending}>
+        <Button
+          type="submit"
+          size="md"
+          w={{ xs: 'fit-content' }}
+          disabled={uploads.isPending}
+          loading={submission.isPending}
+        >
           {t(rejectedApplication ? 'resubmit' : 'submit')}
         </Button>
       </Stack>

@@ -21,14 +21,18 @@ function SubmittedApplication({ application }: { application: TraderApplication 
   if (application.status === 'rejected') {
     return (
       <>
-        <Alert color="red" icon={<CircleAlert aria-hidden />} title={t('rejected.title')}>{application.rejectionReason}</Alert>
+        <Alert color="red" icon={<CircleAlert aria-hidden />} title={t('rejected.title')}>
+          {application.rejectionReason}
+        </Alert>
         <ApplicationForm rejectedApplication={application} />
       </>
     );
   }
   return (
     <>
-      <Alert color="yellow" icon={<Clock aria-hidden />} title={t('pending.title')}>{t('pending.message')}</Alert>
+      <Alert color="yellow" icon={<Clock aria-hidden />} title={t('pending.title')}>
+        {t('pending.message')}
+      </Alert>
       <EmailConfirmation />
       <ApplicationDetails application={application} />
     </>
@@ -43,7 +47,13 @@ export function ApplicationPage(): ReactNode {
   return (
     <Page title={t('title')} description={hasApplied ? undefined : t('description')}>
       <Stack gap="lg" maw={760}>
-        {hasApplied ? <QueryView query={query}>{application => <SubmittedApplication application={application} />}</QueryView> : <ApplicationForm />}
+        {hasApplied ? (
+          <QueryView query={query}>
+            {application => <SubmittedApplication application={application} />}
+          </QueryView>
+        ) : (
+          <ApplicationForm />
+        )}
       </Stack>
     </Page>
   );

@@ -14,14 +14,36 @@ export function ContactFields(): ReactNode {
   return (
     <>
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        <TextField control={control} name="representativeName" label={t('representativeName')} autoComplete="name" />
-        <TextField control={control} name="phone" label={t('phone')} type="tel" autoComplete="tel" />
-        <TextField control={control} name="postalCode" label={t('postalCode')} inputMode="numeric" autoComplete="postal-code" />
+        <TextField
+          control={control}
+          name="representativeName"
+          label={t('representativeName')}
+          autoComplete="name"
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label={t('phone')}
+          type="tel"
+          autoComplete="tel"
+        />
+        <TextField
+          control={control}
+          name="postalCode"
+          label={t('postalCode')}
+          inputMode="numeric"
+          autoComplete="postal-code"
+        />
         <PrefectureField control={control} name="prefecture" label={t('prefecture')} />
         <TextField control={control} name="line1" label={t('line1')} />
         <TextField control={control} name="line2" label={t('line2')} isOptional />
       </SimpleGrid>
-      <TextAreaField control={control} name="returnPolicy" label={t('returnPolicy')} description={t('returnPolicyHint')} />
+      <TextAreaField
+        control={control}
+        name="returnPolicy"
+        label={t('returnPolicy')}
+        description={t('returnPolicyHint')}
+      />
     </>
   );
 }

@@ -22,24 +22,56 @@ export function StaffApplicationPage(): ReactNode {
 
   const reviewButtons = query.data?.status === 'pending' && (
     <>
-      <ReasonButton isDestructive label={t('review.reject')} description={t('review.rejectDescription')} successMessage={t('review.rejected')} onConfirm={reason => api.call(staffRoutes.rejectApplication, { params, body: { reason } })} />
-      <ReasonButton variant="filled" label={t('review.approve')} description={t('review.approveDescription')} successMessage={t('review.approved')} onConfirm={reason => api.call(staffRoutes.approveApplication, { params, body: { reason } })} />
+      <ReasonButton
+        isDestructive
+        label={t('review.reject')}
+        description={t('review.rejectDescription')}
+        successMessage={t('review.rejected')}
+        onConfirm={reason => api.call(staffRoutes.rejectApplication, { params, body: { reason } })}
+      />
+      <ReasonButton
+        variant="filled"
+        label={t('review.approve')}
+        description={t('review.approveDescription')}
+        successMessage={t('review.approved')}
+        onConfirm={reason => api.call(staffRoutes.approveApplication, { params, body: { reason } })}
+      />
     </>
   );
 
   return (
-    <Page title={query.data?.businessName ?? t('review.title')} backTo="/staff/applications" actions={reviewButtons}>
+    <Page
+      title={query.data?.businessName ?? t('review.title')}
+      backTo="/staff/applications"
+      actions={reviewButtons}
+    >
       <QueryView query={query}>
         {application => (
           <>
             <Section title={t('review.summary')}>
               <DetailList
                 details={[
-                  { label: t('common:table.status'), value: <StatusBadge status={application.status} labels={TRADER_STATUS_LABELS} /> },
-                  { label: t('review.submittedAt'), value: <DateTime value={application.submittedAt} /> },
-                  { label: t('review.reviewedAt'), value: application.reviewedAt && <DateTime value={application.reviewedAt} /> },
+                  {
+                    label: t('common:table.status'),
+                    value: (
+                      <StatusBadge status={application.status} labels={TRADER_STATUS_LABELS} />
+                    ),
+                  },
+                  {
+                    label: t('review.submittedAt'),
+                    value: <DateTime value={application.submittedAt} />,
+                  },
+                  {
+                    label: t('review.reviewedAt'),
+                    value: application.reviewedAt && <DateTime value={application.reviewedAt} />,
+                  },
                   { label: t('review.rejectionReason'), value: application.rejectionReason },
-                  { label: t('review.member'), value: <MemberLink userId={application.userId}>{t('review.openMember')}</MemberLink> },
+                  {
+                    label: t('review.member'),
+                    value: (
+                      <MemberLink userId={application.userId}>{t('review.openMember')}</MemberLink>
+                    ),
+                  },
                 ]}
               />
             </Section>

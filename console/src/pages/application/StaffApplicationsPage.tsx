@@ -25,17 +25,32 @@ export function StaffApplicationsPage(): ReactNode {
   return (
     <Page title={t('review.title')}>
       <Group>
-        <OptionFilter name="status" label={t('common:table.status')} options={STATUSES} optionLabels={TRADER_STATUS_LABELS} />
+        <OptionFilter
+          name="status"
+          label={t('common:table.status')}
+          options={STATUSES}
+          optionLabels={TRADER_STATUS_LABELS}
+        />
       </Group>
       <PagedTable
         label={t('review.title')}
         query={query}
         emptyState={{ title: t('review.emptyTitle'), hint: t('review.emptyHint') }}
         columns={[
-          { header: t('review.businessName'), wraps: true, render: row => <TextLink to={row.id}>{row.businessName}</TextLink> },
-          { header: t('common:table.status'), render: row => <StatusBadge status={row.status} labels={TRADER_STATUS_LABELS} /> },
+          {
+            header: t('review.businessName'),
+            wraps: true,
+            render: row => <TextLink to={row.id}>{row.businessName}</TextLink>,
+          },
+          {
+            header: t('common:table.status'),
+            render: row => <StatusBadge status={row.status} labels={TRADER_STATUS_LABELS} />,
+          },
           { header: t('fields.registrationNo'), render: row => row.registrationNo },
-          { header: t('fields.prefecture'), render: row => getPrefectureLabel(row.prefecture, language) },
+          {
+            header: t('fields.prefecture'),
+            render: row => getPrefectureLabel(row.prefecture, language),
+          },
           { header: t('review.submittedAt'), render: row => <DateTime value={row.submittedAt} /> },
         ]}
       />

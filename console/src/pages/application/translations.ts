@@ -3,12 +3,17 @@ import { defineTranslations } from '@gareichi/core/i18n/defineTranslations';
 export const applicationTranslations = defineTranslations({
   ja: {
     title: '業者登録',
-    description: '承認されると業者バッジが付き、CSVで一括出品できるようになります。登録は無料です。',
-    business: { title: '事業者情報', description: '法令に基づき、承認後に出品者ページで公開されます。' },
+    description:
+      '承認されると業者バッジが付き、CSVで一括出品できるようになります。登録は無料です。',
+    business: {
+      title: '事業者情報',
+      description: '法令に基づき、承認後に出品者ページで公開されます。',
+    },
     fields: {
       businessName: '事業者名（法人名または氏名）',
       registrationNo: '登録番号',
-      registrationNoHint: '中古品を扱う場合は古物商許可番号。新品のみの場合は法人番号またはインボイス登録番号。',
+      registrationNoHint:
+        '中古品を扱う場合は古物商許可番号。新品のみの場合は法人番号またはインボイス登録番号。',
       licensePrefecture: '許可を受けた公安委員会',
       representativeName: '代表者または責任者の氏名',
       phone: '電話番号',
@@ -29,9 +34,16 @@ export const applicationTranslations = defineTranslations({
     },
     submit: '申請する',
     resubmit: '再申請する',
-    pending: { title: '審査中です', message: '結果はアプリのお知らせと、確認済みのメールアドレスにお送りします。一括出品は承認後にご利用いただけます。' },
+    pending: {
+      title: '審査中です',
+      message:
+        '結果はアプリのお知らせと、確認済みのメールアドレスにお送りします。一括出品は承認後にご利用いただけます。',
+    },
     rejected: { title: '承認されませんでした。内容を修正して再申請できます' },
-    approved: { title: '業者登録は承認済みです', message: '公安委員会へのURLの届出には、この公開ページをお使いください。' },
+    approved: {
+      title: '業者登録は承認済みです',
+      message: '公安委員会へのURLの届出には、この公開ページをお使いください。',
+    },
     contactSaved: '表記を更新しました',
     review: {
       title: '業者登録の申請',
@@ -47,7 +59,8 @@ export const applicationTranslations = defineTranslations({
       approveDescription: '業者バッジと事業者情報が公開され、一括出品が使えるようになります。',
       approved: '申請を承認しました',
       reject: '却下する',
-      rejectDescription: '理由は申請者にそのまま表示されます。申請者は内容を修正して再申請できます。',
+      rejectDescription:
+        '理由は申請者にそのまま表示されます。申請者は内容を修正して再申請できます。',
       rejected: '申請を却下しました',
       rejectionReason: '却下の理由',
     },
@@ -55,11 +68,15 @@ export const applicationTranslations = defineTranslations({
   en: {
     title: 'Trader registration',
     description: 'Approved traders get a badge and can list in bulk from a CSV file. It is free.',
-    business: { title: 'Business details', description: 'As the law requires, these appear on your seller page once you are approved.' },
+    business: {
+      title: 'Business details',
+      description: 'As the law requires, these appear on your seller page once you are approved.',
+    },
     fields: {
       businessName: 'Legal business name',
       registrationNo: 'Registration number',
-      registrationNoHint: 'Your second-hand dealer licence number. If you sell only new goods, your corporate or invoice number.',
+      registrationNoHint:
+        'Your second-hand dealer licence number. If you sell only new goods, your corporate or invoice number.',
       licensePrefecture: 'Issuing Public Safety Commission',
       representativeName: 'Representative',
       phone: 'Phone',
@@ -72,7 +89,8 @@ export const applicationTranslations = defineTranslations({
     },
     documents: {
       title: 'Documents',
-      description: 'Your dealer licence or company registration. Only you and our staff can see them.',
+      description:
+        'Your dealer licence or company registration. Only you and our staff can see them.',
       add: 'Drop or choose documents',
       hint: 'PDFs or photos. Up to {{maxCount}} files of {{maxMegabytes}} MB each',
       remove: 'Remove {{fileName}}',
@@ -80,9 +98,17 @@ export const applicationTranslations = defineTranslations({
     },
     submit: 'Submit application',
     resubmit: 'Apply again',
-    pending: { title: 'Your application is under review', message: 'We will send the result to the app and to your confirmed email. Bulk import opens once you are approved.' },
+    pending: {
+      title: 'Your application is under review',
+      message:
+        'We will send the result to the app and to your confirmed email. Bulk import opens once you are approved.',
+    },
     rejected: { title: 'Not approved. You can correct it and apply again' },
-    approved: { title: 'You are an approved trader', message: "Use this public page when you report your shop's URL to the Public Safety Commission." },
+    approved: {
+      title: 'You are an approved trader',
+      message:
+        "Use this public page when you report your shop's URL to the Public Safety Commission.",
+    },
     contactSaved: 'Disclosure updated',
     review: {
       title: 'Trader applications',
@@ -95,7 +121,8 @@ export const applicationTranslations = defineTranslations({
       emptyTitle: 'No applications here',
       emptyHint: 'New applications appear here as they arrive.',
       approve: 'Approve',
-      approveDescription: 'The trader badge and business details become public, and bulk import opens.',
+      approveDescription:
+        'The trader badge and business details become public, and bulk import opens.',
       approved: 'Application approved',
       reject: 'Reject',
       rejectDescription: 'The applicant reads your reason as written, and can apply again.',

@@ -17,7 +17,10 @@ import { IMPORT_MUTATION_KEY, ImportReview } from './ImportReview';
 import { addPhotoFiles, type PhotoFiles } from './planImport';
 
 async function previewFile(file: File): Promise<{ preview: ImportPreview; csvFile: File }> {
-  const preview = await api.call(importRoutes.previewImport, createUploadInput(importRoutes.previewImport, file));
+  const preview = await api.call(
+    importRoutes.previewImport,
+    createUploadInput(importRoutes.previewImport, file),
+  );
   // A copy in memory stays readable after the trader saves the original again.
   return { preview, csvFile: new File([await file.arrayBuffer()], file.name) };
 }
@@ -56,17 +59,46 @@ export function ImportPage(): ReactNode {
       title={t('title')}
       description={t('description', { maxRowCount: MAX_IMPORT_ROW_COUNT })}
       actions={
-        <Button variant="light" leftSection={<Download size={16} aria-hidden />} loading={templateDownload.isPending} onClick={() => templateDownload.mutate({})}>
+        <Button
+          variant="light"
+          leftSection={<Download size={16} aria-hidden />}
+          loading={templateDownload.isPending}
+          onClick={() => templateDownload.mutate({})}
+        >
           {t('template')}
         </Button>
       }
     >
       <SimpleGrid cols={{ base: 1, sm: 2 }}>
-        <FileDropzone icon={FileSpreadsheet} label={t('csv.add')} hint={reading.variables?.name ?? t('csv.hint')} suggestedTypes={['.csv', '.tsv', '.txt']} isLoading={reading.isPending || isImporting} onDrop={selectCsvFile} />
-        <FileDropzone icon={Images} label={t('photos.add')} hint={photoFiles.size > 0 ? t('photos.selected', { photoCount: photoFiles.size }) : t('photos.hint')} suggestedTypes={PHOTO_MIME_TYPES} isLoading={isImporting} onDrop={addPhotos} />
+        <FileDropzone
+          icon={FileSpreadsheet}
+          label={t('csv.add')}
+          hint={reading.variables?.name ?? t('csv.hint')}
+          suggestedTypes={['.csv', '.tsv', '.txt']}
+          isLoading={reading.isPending || isImporting}
+          onDrop={selectCsvFile}
+        />
+        <FileDropzone
+          icon={Images}
+          label={t('photos.add')}
+          hint={
+            photoFiles.size > 0
+              ? t('photos.selected', { photoCount: photoFiles.size })
+              : t('photos.hint')
+          }
+          suggestedTypes={PHOTO_MIME_TYPES}
+          isLoading={isImporting}
+          onDrop={addPhotos}
+        />
       </SimpleGrid>
-      {reading.error && <Alert color="red" title={t('csv.unreadable')}>{describeError(reading.error)}</Alert>}
-      {reading.data && <ImportReview {...reading.data} photoFiles={photoFiles} onPhotosRefused={removePhotos} />}
+      {reading.error && (
+        <Alert color="red" title={t('csv.unreadable')}>
+          {describeError(reading.error)}
+        </Alert>
+      )}
+      {reading.data && (
+        <ImportReview {...reading.data} photoFiles={photoFiles} onPhotosRefused={removePhotos} />
+      )}
     </Page>
   );
 }

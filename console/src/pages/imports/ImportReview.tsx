@@ -33,12 +33,19 @@ function ProgressBar({ uploadedCount, totalCount }: ImportProgress): ReactNode {
   return (
     <Stack gap={4}>
       <Progress value={percent} aria-label={t('label')} />
-      <Text size="sm" c="dimmed">{uploadedCount < totalCount ? t('uploading', { uploadedCount, totalCount }) : t('saving')}</Text>
+      <Text size="sm" c="dimmed">
+        {uploadedCount < totalCount ? t('uploading', { uploadedCount, totalCount }) : t('saving')}
+      </Text>
     </Stack>
   );
 }
 
-export function ImportReview({ csvFile, preview, photoFiles, onPhotosRefused }: ImportReviewProps): ReactNode {
+export function ImportReview({
+  csvFile,
+  preview,
+  photoFiles,
+  onPhotosRefused,
+}: ImportReviewProps): ReactNode {
   const { t } = useTranslation('imports');
   const [progress, setProgress] = useState<ImportProgress>({ uploadedCount: 0, totalCount: 0 });
   const rows = useMemo(() => planImport(preview, photoFiles), [preview, photoFiles]);
@@ -54,7 +61,14 @@ export function ImportReview({ csvFile, preview, photoFiles, onPhotosRefused }: 
   });
 
   const failedRowsButton = rows.some(row => row.outcome === 'failed') && (
-    <Button variant="default" leftSection={<Download size={16} aria-hidden />} loading={failedRowsDownload.isPending} onClick={() => failedRowsDownload.mutate(createUploadInput(importRoutes.getFailedRows, csvFile))}>
+    <Button
+      variant="default"
+      leftSection={<Download size={16} aria-hidden />}
+      loading={failedRowsDownload.isPending}
+      onClick={() =>
+        failedRowsDownload.mutate(createUploadInput(importRoutes.getFailedRows, csvFile))
+      }
+    >
       {t('failedRows')}
     </Button>
   );
@@ -64,7 +78,9 @@ export function ImportReview({ csvFile, preview, photoFiles, onPhotosRefused }: 
       <Section title={t('done.title')} description={t('done.description')}>
         <OutcomeCounts rows={[...run.data.results, ...rows.filter(row => !isImportable(row))]} />
         <Group gap="xs">
-          <Button component={Link} to="/trader/listings">{t('done.viewListings')}</Button>
+          <Button component={Link} to="/trader/listings">
+            {t('done.viewListings')}
+          </Button>
           {failedRowsButton}
         </Group>
       </Section>
@@ -74,16 +90,26 @@ export function ImportReview({ csvFile, preview, photoFiles, onPhotosRefused }: 
     <>
       <Section title={t('preview.title')} description={t('preview.description')}>
         <OutcomeCounts rows={rows} />
-        {preview.ignoredColumns && <Alert color="yellow">{t('preview.ignoredColumns', { columns: preview.ignoredColumns.join(', ') })}</Alert>}
+        {preview.ignoredColumns && (
+          <Alert color="yellow">
+            {t('preview.ignoredColumns', { columns: preview.ignoredColumns.join(', ') })}
+          </Alert>
+        )}
         {run.error && <Alert color="red">{describeError(run.error)}</Alert>}
         {run.data && (
           <Alert color="red" title={t('photos.refused')}>
-            {run.data.refusedPhotos.map(({ file, message }) => <div key={file.name}>{`${file.name}: ${message}`}</div>)}
+            {run.data.refusedPhotos.map(({ file, message }) => (
+              <div key={file.name}>{`${file.name}: ${message}`}</div>
+            ))}
           </Alert>
         )}
         {run.isPending && <ProgressBar {...progress} />}
         <Group gap="xs">
-          <Button disabled={importableRows.length === 0} loading={run.isPending} onClick={() => run.mutate()}>
+          <Button
+            disabled={importableRows.length === 0}
+            loading={run.isPending}
+            onClick={() => run.mutate()}
+          >
             {t('submit', { rowCount: importableRows.length })}
           </Button>
           {failedRowsButton}

@@ -22,8 +22,17 @@ export function OutcomeCounts({ rows }: { rows: { outcome: RowOutcome }[] }): Re
         const rowCount = rows.filter(row => row.outcome === outcome).length;
         return (
           <Paper key={outcome} bg="var(--color-surface)" px="md" py="sm">
-            <Text component="dt" size="sm" c="dimmed">{OUTCOME_LABELS[outcome][language]}</Text>
-            <Text component="dd" size="xl" fw={700} c={outcome === 'failed' && rowCount > 0 ? 'red' : undefined}>{rowCount}</Text>
+            <Text component="dt" size="sm" c="dimmed">
+              {OUTCOME_LABELS[outcome][language]}
+            </Text>
+            <Text
+              component="dd"
+              size="xl"
+              fw={700}
+              c={outcome === 'failed' && rowCount > 0 ? 'red' : undefined}
+            >
+              {rowCount}
+            </Text>
           </Paper>
         );
       })}

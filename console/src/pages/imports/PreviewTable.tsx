@@ -14,19 +14,33 @@ function RowNotes({ row }: { row: PlannedRow }): ReactNode {
   const { t } = useTranslation('imports', { keyPrefix: 'notes' });
 
   if (row.outcome === 'failed') {
-    return row.errors.map(error => <Text key={error.column} size="sm" c="red">{formatImportError(error)}</Text>);
+    return row.errors.map(error => (
+      <Text key={error.column} size="sm" c="red">
+        {formatImportError(error)}
+      </Text>
+    ));
   }
   if (row.outcome === 'duplicate') {
     return t('duplicate');
   }
   if (row.missingFileNames.length > 0) {
-    return <Text size="sm" c="yellow">{t('missingPhotos', { fileNames: row.missingFileNames.join(', ') })}</Text>;
+    return (
+      <Text size="sm" c="yellow">
+        {t('missingPhotos', { fileNames: row.missingFileNames.join(', ') })}
+      </Text>
+    );
   }
-  return row.photoFiles.length === 0 ? t('noPhotos') : t('photoCount', { photoCount: row.photoFiles.length });
+  return row.photoFiles.length === 0
+    ? t('noPhotos')
+    : t('photoCount', { photoCount: row.photoFiles.length });
 }
 
 // Memoized so that progress updates do not render 500 rows again.
-export const PreviewTable = memo(function PreviewTable({ rows }: { rows: PlannedRow[] }): ReactNode {
+export const PreviewTable = memo(function PreviewTable({
+  rows,
+}: {
+  rows: PlannedRow[];
+}): ReactNode {
   const { t } = useTranslation('imports');
   const language = useLanguage();
   const [showsOnlyErrors, setShowsOnlyErrors] = useState(false);
@@ -34,16 +48,33 @@ export const PreviewTable = memo(function PreviewTable({ rows }: { rows: Planned
 
   return (
     <>
-      {failedRows.length > 0 && <Switch label={t('preview.onlyErrors')} checked={showsOnlyErrors} onChange={event => setShowsOnlyErrors(event.currentTarget.checked)} />}
+      {failedRows.length > 0 && (
+        <Switch
+          label={t('preview.onlyErrors')}
+          checked={showsOnlyErrors}
+          onChange={event => setShowsOnlyErrors(event.currentTarget.checked)}
+        />
+      )}
       <DataTable
         label={t('preview.title')}
         rows={showsOnlyErrors ? failedRows : rows}
         getRowKey={row => row.line}
         columns={[
           { header: t('columns.line'), align: 'right', render: row => row.line },
-          { header: t('columns.outcome'), render: row => <StatusBadge status={row.outcome} labels={OUTCOME_LABELS} /> },
-          { header: LISTING_FIELD_LABELS.name[language], wraps: true, render: row => row.listing?.name },
-          { header: LISTING_FIELD_LABELS.price[language], align: 'right', render: row => row.listing && formatYen(row.listing.price) },
+          {
+            header: t('columns.outcome'),
+            render: row => <StatusBadge status={row.outcome} labels={OUTCOME_LABELS} />,
+          },
+          {
+            header: LISTING_FIELD_LABELS.name[language],
+            wraps: true,
+            render: row => row.listing?.name,
+          },
+          {
+            header: LISTING_FIELD_LABELS.price[language],
+            align: 'right',
+            render: row => row.listing && formatYen(row.listing.price),
+          },
           { header: t('columns.notes'), wraps: true, render: row => <RowNotes row={row} /> },
         ]}
       />

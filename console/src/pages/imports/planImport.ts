@@ -27,7 +27,10 @@ export function isImportable(row: PlannedRow): row is ImportableRow {
  * A file replaces an earlier one of the same name. Files that share a name within `droppedFiles`
  * come from different folders, and are left out because a row could mean either.
  */
-export function addPhotoFiles(photoFiles: PhotoFiles, droppedFiles: File[]): { photoFiles: PhotoFiles; ambiguousNames: string[] } {
+export function addPhotoFiles(
+  photoFiles: PhotoFiles,
+  droppedFiles: File[],
+): { photoFiles: PhotoFiles; ambiguousNames: string[] } {
   const addedFiles = new Map<string, File>();
   const ambiguousKeys = new Set<string>();
   for (const file of droppedFiles) {
@@ -38,14 +41,22 @@ export function addPhotoFiles(photoFiles: PhotoFiles, droppedFiles: File[]): { p
     addedFiles.set(key, file);
   }
   ambiguousKeys.forEach(key => addedFiles.delete(key));
-  return { photoFiles: new Map([...photoFiles, ...addedFiles]), ambiguousNames: [...ambiguousKeys] };
+  return {
+    photoFiles: new Map([...photoFiles, ...addedFiles]),
+    ambiguousNames: [...ambiguousKeys],
+  };
 }
 
 /** A row goes on sale only with every photo that it names, since a missing one may show a defect. */
-export function planImport({ rows, earlierImports = [] }: ImportPreview, availableFiles: PhotoFiles): PlannedRow[] {
+export function planImport(
+  { rows, earlierImports = [] }: ImportPreview,
+  availableFiles: PhotoFiles,
+): PlannedRow[] {
   return rows.map(row => {
     const fileNames = row.listing?.photoFileNames ?? [];
-    const photoFiles = [...new Set(fileNames.flatMap(name => availableFiles.get(toPhotoKey(name)) ?? []))];
+    const photoFiles = [
+      ...new Set(fileNames.flatMap(name => availableFiles.get(toPhotoKey(name)) ?? [])),
+    ];
     const missingFileNames = fileNames.filter(name => !availableFiles.has(toPhotoKey(name)));
     const status = photoFiles.length > 0 && missingFileNames.length === 0 ? 'on_sale' : 'draft';
     const earlierImport = earlierImports.find(({ line }) => line === row.line);

@@ -20,7 +20,10 @@ export interface RefusedPhoto {
 /** Lets an interrupted import continue without uploading the same files again. */
 const uploadedPhotoIds = new WeakMap<File, string>();
 
-async function uploadPhotos(files: File[], onProgress: (progress: ImportProgress) => void): Promise<RefusedPhoto[]> {
+async function uploadPhotos(
+  files: File[],
+  onProgress: (progress: ImportProgress) => void,
+): Promise<RefusedPhoto[]> {
   const refusedPhotos: RefusedPhoto[] = [];
   const abortController = new AbortController();
   const remainingFiles = files.filter(file => !uploadedPhotoIds.has(file));
@@ -47,8 +50,14 @@ async function uploadPhotos(files: File[], onProgress: (progress: ImportProgress
 }
 
 /** Uploads the photos, then commits `rows`. A refused photo changes the preview, so it stops there. */
-export async function runImport(rows: ImportableRow[], onProgress: (progress: ImportProgress) => void): Promise<{ refusedPhotos: RefusedPhoto[]; results: ImportResult[] | null }> {
-  const refusedPhotos = await uploadPhotos([...new Set(rows.flatMap(row => row.photoFiles))], onProgress);
+export async function runImport(
+  rows: ImportableRow[],
+  onProgress: (progress: ImportProgress) => void,
+): Promise<{ refusedPhotos: RefusedPhoto[]; results: ImportResult[] | null }> {
+  const refusedPhotos = await uploadPhotos(
+    [...new Set(rows.flatMap(row => row.photoFiles))],
+    onProgress,
+  );
   if (refusedPhotos.length > 0) {
     return { refusedPhotos, results: null };
   }

@@ -8,7 +8,11 @@ import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { useApiMutation } from '../../hooks/useApiMutation';
 
-export function DeleteListingButton({ listing: { id, name } }: { listing: ListingSummary }): ReactNode {
+export function DeleteListingButton({
+  listing: { id, name },
+}: {
+  listing: ListingSummary;
+}): ReactNode {
   const { t } = useTranslation(['listings', 'common']);
   const [isOpen, { open, close }] = useDisclosure();
   const deletion = useApiMutation(listingRoutes.deleteListing, {
@@ -20,11 +24,25 @@ export function DeleteListingButton({ listing: { id, name } }: { listing: Listin
 
   return (
     <>
-      <ActionIcon variant="subtle" color="red" size="lg" radius="xl" aria-label={t('deletion.label', { name })} onClick={open}>
+      <ActionIcon
+        variant="subtle"
+        color="red"
+        size="lg"
+        radius="xl"
+        aria-label={t('deletion.label', { name })}
+        onClick={open}
+      >
         <Trash2 size={18} aria-hidden />
       </ActionIcon>
       {isOpen && (
-        <ConfirmDialog isDestructive title={t('deletion.title')} confirmLabel={t('common:actions.delete')} isPending={deletion.isPending} onConfirm={() => deletion.mutate({ params: { id } })} onClose={close}>
+        <ConfirmDialog
+          isDestructive
+          title={t('deletion.title')}
+          confirmLabel={t('common:actions.delete')}
+          isPending={deletion.isPending}
+          onConfirm={() => deletion.mutate({ params: { id } })}
+          onClose={close}
+        >
           <Text>{t('deletion.message', { name })}</Text>
         </ConfirmDialog>
       )}

@@ -46,7 +46,9 @@ export function ListingForm({ listing }: { listing?: Listing }): ReactNode {
 
   function saveListing(status: ListingInput['status']): void {
     form.setValue('status', status);
-    void form.handleSubmit(body => (listing ? update.mutate({ params: { id: listing.id }, body }) : creation.mutate({ body })))();
+    void form.handleSubmit(body =>
+      listing ? update.mutate({ params: { id: listing.id }, body }) : creation.mutate({ body }),
+    )();
   }
 
   if (isSuccess) {
@@ -55,16 +57,32 @@ export function ListingForm({ listing }: { listing?: Listing }): ReactNode {
   return (
     <Stack gap="lg" maw={760}>
       <div ref={photosFieldRef} tabIndex={-1}>
-        <PhotosSection photos={photos} error={photosError?.message} isUploading={uploads.isPending} onAddFiles={files => uploads.mutate(files)} onChange={updatePhotos} />
+        <PhotosSection
+          photos={photos}
+          error={photosError?.message}
+          isUploading={uploads.isPending}
+          onAddFiles={files => uploads.mutate(files)}
+          onChange={updatePhotos}
+        />
       </div>
       <DetailsSection control={form.control} />
       <FitmentSection control={form.control} />
       <SaleSection control={form.control} />
       <Group gap="xs">
-        <Button size="md" disabled={uploads.isPending} loading={isPending} onClick={() => saveListing('on_sale')}>
+        <Button
+          size="md"
+          disabled={uploads.isPending}
+          loading={isPending}
+          onClick={() => saveListing('on_sale')}
+        >
           {t(listing?.status === 'on_sale' ? 'common:actions.save' : 'editor.publish')}
         </Button>
-        <Button size="md" variant="default" disabled={uploads.isPending || isPending} onClick={() => saveListing('draft')}>
+        <Button
+          size="md"
+          variant="default"
+          disabled={uploads.isPending || isPending}
+          onClick={() => saveListing('draft')}
+        >
           {t('editor.saveDraft')}
         </Button>
       </Group>

@@ -29,10 +29,22 @@ export function ListingsPage(): ReactNode {
   const query = useApiInfiniteQuery(traderRoutes.listListings, { query: { q, status } });
 
   return (
-    <Page title={t('title')} actions={<Button component={Link} to="new" leftSection={<Plus size={16} aria-hidden />}>{t('create')}</Button>}>
+    <Page
+      title={t('title')}
+      actions={
+        <Button component={Link} to="new" leftSection={<Plus size={16} aria-hidden />}>
+          {t('create')}
+        </Button>
+      }
+    >
       <Group align="flex-end">
         <KeywordFilter label={t('search')} />
-        <OptionFilter name="status" label={t('common:table.status')} options={STATUSES} optionLabels={LISTING_STATUS_LABELS} />
+        <OptionFilter
+          name="status"
+          label={t('common:table.status')}
+          options={STATUSES}
+          optionLabels={LISTING_STATUS_LABELS}
+        />
       </Group>
       <PagedTable
         label={t('title')}
@@ -42,12 +54,30 @@ export function ListingsPage(): ReactNode {
           {
             header: LISTING_FIELD_LABELS.name[language],
             wraps: true,
-            render: row => <ItemLabel name={row.name} photo={row.coverPhoto} caption={row.partNumber} to={isListingEditable(row.status) ? row.id : undefined} />,
+            render: row => (
+              <ItemLabel
+                name={row.name}
+                photo={row.coverPhoto}
+                caption={row.partNumber}
+                to={isListingEditable(row.status) ? row.id : undefined}
+              />
+            ),
           },
-          { header: t('common:table.status'), render: row => <StatusBadge status={row.status} labels={LISTING_STATUS_LABELS} /> },
-          { header: LISTING_FIELD_LABELS.price[language], align: 'right', render: row => formatYen(row.price) },
+          {
+            header: t('common:table.status'),
+            render: row => <StatusBadge status={row.status} labels={LISTING_STATUS_LABELS} />,
+          },
+          {
+            header: LISTING_FIELD_LABELS.price[language],
+            align: 'right',
+            render: row => formatYen(row.price),
+          },
           { header: t('updatedAt'), render: row => <DateTime value={row.updatedAt} /> },
-          { header: t('common:table.actions'), align: 'right', render: row => isListingEditable(row.status) && <DeleteListingButton listing={row} /> },
+          {
+            header: t('common:table.actions'),
+            align: 'right',
+            render: row => isListingEditable(row.status) && <DeleteListingButton listing={row} />,
+          },
         ]}
       />
     </Page>

@@ -18,7 +18,13 @@ interface PhotosSectionProps {
   onChange: (photos: Photo[]) => void;
 }
 
-export function PhotosSection({ photos, error, isUploading, onAddFiles, onChange }: PhotosSectionProps): ReactNode {
+export function PhotosSection({
+  photos,
+  error,
+  isUploading,
+  onAddFiles,
+  onChange,
+}: PhotosSectionProps): ReactNode {
   const { t } = useTranslation('listings', { keyPrefix: 'photos' });
   const language = useLanguage();
 
@@ -32,7 +38,14 @@ export function PhotosSection({ photos, error, isUploading, onAddFiles, onChange
 
   return (
     <Section title={t('title')}>
-      <FileDropzone icon={ImagePlus} label={t('add')} hint={t('hint', { maxCount: MAX_PHOTO_COUNT })} suggestedTypes={PHOTO_MIME_TYPES} isLoading={isUploading} onDrop={addFiles} />
+      <FileDropzone
+        icon={ImagePlus}
+        label={t('add')}
+        hint={t('hint', { maxCount: MAX_PHOTO_COUNT })}
+        suggestedTypes={PHOTO_MIME_TYPES}
+        isLoading={isUploading}
+        onDrop={addFiles}
+      />
       {photos.length > 0 && (
         <Group gap="sm">
           {photos.map((photo, index) => {
@@ -40,12 +53,30 @@ export function PhotosSection({ photos, error, isUploading, onAddFiles, onChange
             const otherPhotos = photos.toSpliced(index, 1);
             return (
               <Stack key={photo.id} gap={4}>
-                <Image src={photo.thumbnailUrl} alt={t('name', { position })} w={104} h={104} radius="sm" />
+                <Image
+                  src={photo.thumbnailUrl}
+                  alt={t('name', { position })}
+                  w={104}
+                  h={104}
+                  radius="sm"
+                />
                 <Group justify="space-between" gap={0}>
-                  <ActionIcon variant="subtle" radius="xl" disabled={index === 0} aria-label={t('moveEarlier', { position })} onClick={() => onChange(otherPhotos.toSpliced(index - 1, 0, photo))}>
+                  <ActionIcon
+                    variant="subtle"
+                    radius="xl"
+                    disabled={index === 0}
+                    aria-label={t('moveEarlier', { position })}
+                    onClick={() => onChange(otherPhotos.toSpliced(index - 1, 0, photo))}
+                  >
                     <ArrowLeft size={16} aria-hidden />
                   </ActionIcon>
-                  <ActionIcon variant="subtle" radius="xl" color="red" aria-label={t('remove', { position })} onClick={() => onChange(otherPhotos)}>
+                  <ActionIcon
+                    variant="subtle"
+                    radius="xl"
+                    color="red"
+                    aria-label={t('remove', { position })}
+                    onClick={() => onChange(otherPhotos)}
+                  >
                     <X size={16} aria-hidden />
                   </ActionIcon>
                 </Group>

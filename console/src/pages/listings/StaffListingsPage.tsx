@@ -30,10 +30,24 @@ export function StaffListingsPage(): ReactNode {
         query={query}
         emptyState={{ title: t('emptyTitle'), hint: t('staff.emptyHint') }}
         columns={[
-          { header: LISTING_FIELD_LABELS.name[language], wraps: true, render: row => <ItemLabel name={row.name} photo={row.coverPhoto} to={row.id} /> },
-          { header: t('common:table.status'), render: row => <StatusBadge status={row.status} labels={LISTING_STATUS_LABELS} /> },
-          { header: LISTING_FIELD_LABELS.categoryId[language], render: row => CATEGORY_LABELS[row.categoryId][language] },
-          { header: LISTING_FIELD_LABELS.price[language], align: 'right', render: row => formatYen(row.price) },
+          {
+            header: LISTING_FIELD_LABELS.name[language],
+            wraps: true,
+            render: row => <ItemLabel name={row.name} photo={row.coverPhoto} to={row.id} />,
+          },
+          {
+            header: t('common:table.status'),
+            render: row => <StatusBadge status={row.status} labels={LISTING_STATUS_LABELS} />,
+          },
+          {
+            header: LISTING_FIELD_LABELS.categoryId[language],
+            render: row => CATEGORY_LABELS[row.categoryId][language],
+          },
+          {
+            header: LISTING_FIELD_LABELS.price[language],
+            align: 'right',
+            render: row => formatYen(row.price),
+          },
         ]}
       />
     </Page>

@@ -30,7 +30,13 @@ export function EditListingPage(): ReactNode {
   return (
     <Page title={t('editor.title')} backTo="/trader/listings">
       <QueryView query={query}>
-        {listing => (isListingEditable(listing.status) ? <ListingForm key={listing.id} listing={listing} /> : <EmptyState icon={Lock} title={REASONS.listing_locked[language]} />)}
+        {listing =>
+          isListingEditable(listing.status) ? (
+            <ListingForm key={listing.id} listing={listing} />
+          ) : (
+            <EmptyState icon={Lock} title={REASONS.listing_locked[language]} />
+          )
+        }
       </QueryView>
     </Page>
   );

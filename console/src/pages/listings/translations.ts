@@ -8,7 +8,12 @@ export const listingsTranslations = defineTranslations({
     create: '新しく出品',
     emptyTitle: '該当する商品はありません',
     emptyHint: '検索条件を変えるか、「新しく出品」または「一括出品」から商品を追加してください。',
-    deletion: { label: '{{name}}を削除', title: 'この商品を削除しますか？', message: '「{{name}}」を削除します。元には戻せません。', done: '商品を削除しました' },
+    deletion: {
+      label: '{{name}}を削除',
+      title: 'この商品を削除しますか？',
+      message: '「{{name}}」を削除します。元には戻せません。',
+      done: '商品を削除しました',
+    },
     editor: {
       title: '商品の編集',
       details: '商品の情報',
@@ -34,7 +39,8 @@ export const listingsTranslations = defineTranslations({
       emptyHint: '別のキーワードでお試しください。',
       seller: '出品者',
       remove: '商品を削除',
-      removeDescription: '商品は非公開になり、元には戻せません。理由は出品者にそのまま通知されます。',
+      removeDescription:
+        '商品は非公開になり、元には戻せません。理由は出品者にそのまま通知されます。',
     },
   },
   en: {
@@ -44,7 +50,12 @@ export const listingsTranslations = defineTranslations({
     create: 'New listing',
     emptyTitle: 'No listings here',
     emptyHint: 'Change the search, or add items with New listing or Bulk import.',
-    deletion: { label: 'Delete {{name}}', title: 'Delete this listing?', message: '“{{name}}” will be deleted. This cannot be undone.', done: 'Listing deleted' },
+    deletion: {
+      label: 'Delete {{name}}',
+      title: 'Delete this listing?',
+      message: '“{{name}}” will be deleted. This cannot be undone.',
+      done: 'Listing deleted',
+    },
     editor: {
       title: 'Edit listing',
       details: 'Details',
@@ -70,7 +81,8 @@ export const listingsTranslations = defineTranslations({
       emptyHint: 'Try other keywords.',
       seller: 'Seller',
       remove: 'Remove listing',
-      removeDescription: 'The listing is taken down for good. The seller reads your reason as written.',
+      removeDescription:
+        'The listing is taken down for good. The seller reads your reason as written.',
     },
   },
 });

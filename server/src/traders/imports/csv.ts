@@ -2,7 +2,11 @@ import { readFile } from 'node:fs/promises';
 import type { fileResponseSchema } from '@gareichi/core/api/routeContract';
 import { REASONS } from '@gareichi/core/errors/reasonCodes';
 import { RequestError } from '@gareichi/core/errors/requestError';
-import { isHeaderRow, MAX_COLUMN_COUNT } from '@gareichi/core/imports/importColumns';
+import {
+  isHeaderRow,
+  MAX_COLUMN_COUNT,
+  MAX_HEADER_LINE,
+} from '@gareichi/core/imports/importColumns';
 import type { SheetRow } from '@gareichi/core/imports/importRows';
 import Encoding from 'encoding-japanese';
 import { fileTypeFromBuffer } from 'file-type';
@@ -11,7 +15,6 @@ import type { z } from 'zod';
 import type { UploadedFile } from '../../http/uploads';
 
 const DELIMITERS = [',', '\t', ';'];
-const MAX_HEADER_LINE = 100;
 // Includes empty rows, of which a spreadsheet can append thousands.
 const MAX_LINE_COUNT = 100_000;
 // file-type reports .xls as cfb.
