@@ -5,6 +5,7 @@ import { createFundedSeller, getBalance, getLatestPayout, TUESDAY } from '../sup
 import type { TestServer } from '../support/testServer';
 import { parseZenginFile } from '../support/zenginParser';
 import { loadConsole } from './support/consolePage';
+import { expectAccessiblePage } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { prepareMidnight } from './support/midnight';
 
@@ -40,6 +41,7 @@ test('staff hold one payout, send the rest and record the results', async ({
   await page.getByRole('button', { name: 'Download file' }).click();
   const file = parseZenginFile(await readFile(await (await download).path()));
   expect(file.trailer).toMatchObject({ count: '000002', total: '000000021168' });
+  await expectAccessiblePage(page);
 
   await page.getByRole('row', { name: failed.payout.referenceNo }).getByRole('button').click();
   await dialog.getByLabel('The bank’s reason').selectOption('No such account');

@@ -7,25 +7,31 @@ import { FEATURES } from '@gareichi/server/features';
 import { createHttpApp } from '@gareichi/server/http/createHttpApp';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
-import { createMember } from '../support/members';
+import { createMember, type Member } from '../support/members';
 import { startSuiteServer } from '../support/startSuiteServer';
 
 const server = await startSuiteServer();
 
-const CALLERS = {
-  guest: null,
-  member: await createMember(server),
-  applicant: await createMember(server, { traderStatus: 'pending' }),
-  trader: await createMember(server, { traderStatus: 'approved' }),
-  staff: await createMember(server, { isStaff: true }),
-  suspended: await createMember(server, {
-    isStaff: true,
-    traderStatus: 'approved',
-    suspended: true,
-  }),
-};
+type Role = 'guest' | 'member' | 'applicant' | 'trader' | 'staff' | 'suspended';
 
-const ALLOWED_ROLES: Record<AccessRule, (keyof typeof CALLERS)[]> = {
+async function createCallers(): Promise<Record<Role, Member | null>> {
+  return {
+    guest: null,
+    member: await createMember(server),
+    applicant: await createMember(server, { traderStatus: 'pending' }),
+    trader: await createMember(server, { traderStatus: 'approved' }),
+    staff: await createMember(server, { isStaff: true }),
+    suspended: await createMember(server, {
+      isStaff: true,
+      traderStatus: 'approved',
+      suspended: true,
+    }),
+  };
+}
+
+const sharedCallers = await createCallers();
+
+const ALLOWED_ROLES: Record<AccessRule, Role[]> = {
   public: ['guest', 'member', 'applicant', 'trader', 'staff', 'suspended'],
   guest_or_member: ['guest', 'member', 'applicant', 'trader', 'staff', 'suspended'],
   member: ['member', 'applicant', 'trader', 'staff', 'suspended'],
@@ -43,6 +49,7 @@ const ACCESS_REFUSAL_CODES = [
 /** Handlers that have no JSON contract. Each is public, or checks a signature itself. */
 const HANDLERS_WITHOUT_CONTRACT = [
   'GET /health',
+  'GET /items/{id}',
   'GET /media/{id}/full.jpg',
   'GET /media/{id}/thumbnail.jpg',
   'GET /openapi.json',
@@ -87,8 +94,10 @@ async function isCallAdmitted(
 test.each(operations)(
   '$method $path admits exactly the roles of $access',
   async ({ method, path, access }) => {
+    const deletesCaller = method === 'DELETE' && path === '/me';
+    const callers = deletesCaller ? await createCallers() : sharedCallers;
     const admittedRoles = [];
-    for (const [role, caller] of Object.entries(CALLERS)) {
+    for (const [role, caller] of Object.entries(callers)) {
       if (await isCallAdmitted(method, path, caller?.tokens.accessToken)) {
         admittedRoles.push(role);
       }

@@ -47,7 +47,6 @@ export const ALL_ROUTES: RouteContract[] = [
   ...Object.values(sellRoutes),
   ...Object.values(staffOrderRoutes),
   ...Object.values(reportRoutes),
-  ...Object.values(searchRoutes),
   ...Object.values(sellerRoutes),
   ...Object.values(staffRoutes),
   ...Object.values(traderRoutes),

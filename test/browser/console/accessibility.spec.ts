@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { reportRoutes } from '@gareichi/core/api/reportRoutes';
 import { staffOrderRoutes } from '@gareichi/core/api/staffOrderRoutes';
 import type { Page } from '@playwright/test';
@@ -7,22 +6,11 @@ import { createListing } from '../../support/listings';
 import { createMember } from '../../support/members';
 import { createTrade } from '../../support/orders';
 import { createTrader } from '../../support/traders';
+import { expectAccessiblePage } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { createCsvFile } from './consoleActions';
 
 const ID_PATTERN = /[\da-f-]{36}/;
-
-async function expectAccessiblePage(page: Page): Promise<void> {
-  // Legacy mode runs axe in this page, without opening another to gather the results.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const findings = violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
-  expect.soft(findings, page.url()).toEqual([]);
-
-  const overflowWidth = await page.evaluate(
-    () => document.documentElement.scrollWidth - window.innerWidth,
-  );
-  expect.soft(overflowWidth, `horizontal overflow of ${page.url()}`).toBeLessThanOrEqual(0);
-}
 
 /** Follows every link within the console, checks each kind of page once, and returns their paths. */
 async function checkLinkedPages(page: Page): Promise<string[]> {
