@@ -1,7 +1,12 @@
 import { RequestError } from '@gareichi/core/errors/requestError';
-import type { MiddlewareHandler } from 'hono';
-import { routePath } from 'hono/route';
+import type { Context, MiddlewareHandler } from 'hono';
+import { matchedRoutes } from 'hono/route';
 import type { Logger } from 'pino';
+
+/** Skips middleware, which is registered for the method `ALL`. */
+function findRouteTemplate(c: Context): string | null {
+  return matchedRoutes(c).find(route => route.method !== 'ALL')?.path ?? null;
+}
 
 /** Logs one line a request. It has the route's template, because a URL can hold personal data. */
 export function logRequests(logger: Logger): MiddlewareHandler {
@@ -10,7 +15,7 @@ export function logRequests(logger: Logger): MiddlewareHandler {
     await next();
     const entry = {
       method: c.req.method,
-      route: routePath(c),
+      route: findRouteTemplate(c),
       status: c.res.status,
       durationMs: Math.round(performance.now() - startTime),
     };

@@ -1,22 +1,16 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo, Server } from 'node:net';
-import { json, text } from 'node:stream/consumers';
+import { json } from 'node:stream/consumers';
 import { authRoutes } from '@gareichi/core/api/authRoutes';
 import { configRoutes } from '@gareichi/core/api/configRoutes';
 import { createHttpSmsGateway, createSmtpMailer } from '@gareichi/server/notifications/senders';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { signUpMember } from '../../../dev/server/memberClients';
+import { startFakeSmtp } from '../../support/fakeSmtp';
+import { listenOnLoopback } from '../../support/listenOnLoopback';
 import { createClient } from '../../support/members';
 import { startSuiteServer } from '../../support/startSuiteServer';
 
 const SMS = { to: '+819012345678', text: '【ガレイチ】確認コード' };
-
-async function listenOnLoopback(localServer: Server): Promise<string> {
-  await once(localServer.listen(0, '127.0.0.1'), 'listening');
-  return `127.0.0.1:${(localServer.address() as AddressInfo).port}`;
-}
 
 /** Starts a gateway that records each request and answers with `status`. */
 async function startSmsGateway(status: number): Promise<{ url: string; requests: object[] }> {
@@ -31,23 +25,12 @@ async function startSmsGateway(status: number): Promise<{ url: string; requests:
   return { url: `http://${await listenOnLoopback(gateway)}`, requests };
 }
 
-const receivedMails: string[] = [];
-const smtpServer = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  onData(stream, _session, acceptMail) {
-    void text(stream).then(source => {
-      receivedMails.push(source);
-      acceptMail();
-    });
-  },
-});
-const smtpUrl = `smtp://${await listenOnLoopback(smtpServer.server)}`;
-afterAll(() => new Promise<void>(resolve => smtpServer.close(resolve)));
+const smtp = await startFakeSmtp();
+afterAll(smtp.close);
 
 const server = await startSuiteServer({
   overrideServices: () => ({
-    mailer: createSmtpMailer(smtpUrl, 'no-reply@example.com'),
+    mailer: createSmtpMailer(smtp.url, 'no-reply@example.com'),
     smsGateway: null,
   }),
 });
@@ -57,7 +40,7 @@ test('sign-up mails its code through the SMTP server', async () => {
 
   await server.context.jobQueue.drainJobs();
 
-  const mail = receivedMails.find(source => source.includes(`To: ${email}`));
+  const mail = smtp.receivedMails.find(source => source.includes(`To: ${email}`));
   expect(mail).toContain('From: no-reply@example.com');
   expect(mail).toMatch(/Your code: \d{6}/);
 });
