@@ -13,6 +13,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { showSuccessToast } from '../../components/feedback/toasts';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { SelectField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { Page } from '../../components/Page';
@@ -102,6 +103,7 @@ export function BankAccountPage(): ReactNode {
           </Stack>
         </Form>
       </Card>
+      {form.formState.isDirty && (save.isIdle || save.isError) && <DiscardGuard />}
       <ReauthenticationPrompt mutation={save} />
     </Page>
   );
