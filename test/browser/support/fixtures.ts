@@ -34,7 +34,15 @@ interface TestFixtures {
   resetClock: void;
 }
 
-export const test = base.extend<TestFixtures, { server: TestServer }>({
+interface WorkerFixtures {
+  server: TestServer;
+  /** Playwright starts a worker for each value, so a test with its own value has an empty market. */
+  serverGroup: string;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  serverGroup: ['shared', { scope: 'worker', option: true }],
+
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, use) => {

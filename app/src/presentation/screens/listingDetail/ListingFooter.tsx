@@ -38,9 +38,7 @@ function BuyButton({ listingId }: { listingId: string }): ReactElement {
   const isOnline = useIsOnline();
 
   function openPurchase(): void {
-    requireSignIn(() => navigation.navigate('Purchase', { listingId }), {
-      resumesAfterSignIn: true,
-    });
+    requireSignIn(() => navigation.navigate('Purchase', { listingId }));
   }
 
   return (
