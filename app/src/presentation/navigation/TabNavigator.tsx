@@ -7,7 +7,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import {
   useInterruptedDraftRedirect,
   usePublishAnnouncements,
-} from '../screens/sell/useDraftEvents';
+} from '../screens/sell/appWideDraftHooks';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 import { useExpiredSessionRedirect } from './useExpiredSessionRedirect';
