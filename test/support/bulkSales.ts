@@ -6,7 +6,7 @@ import { orders } from '@gareichi/server/orders/tables';
 import { paymentAttempts } from '@gareichi/server/payments/tables';
 import { balanceEntries } from '@gareichi/server/proceeds/tables';
 import { createMember } from './members';
-import type { TestServer } from './testServer';
+import type { ServerAccess } from './testServer';
 
 const LISTING_FIELDS = {
   name: 'マフラー',
@@ -29,7 +29,7 @@ const PAYMENT_FIELDS = { method: 'card', status: 'captured' } as const;
 
 /** Writes completed sales straight to the tables, for volumes that the API would take minutes for. */
 export async function insertCompletedSales(
-  server: TestServer,
+  server: ServerAccess,
   { sellerId, saleCount, price }: { sellerId: string; saleCount: number; price: number },
 ): Promise<void> {
   const { db, clock } = server.context;

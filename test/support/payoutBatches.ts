@@ -5,7 +5,7 @@ import { payouts } from '@gareichi/server/proceeds/tables';
 import { eq } from 'drizzle-orm';
 import type { Member } from './members';
 import { createFundedSeller, requestPayout, TUESDAY, WEDNESDAY } from './proceeds';
-import type { TestServer } from './testServer';
+import type { ServerAccess, TestServer } from './testServer';
 import { type ParsedZenginFile, parseZenginFile } from './zenginParser';
 
 /** Requests 10,800 yen on Tuesday and leaves the clock on Wednesday, when the payout is due. */
@@ -20,7 +20,7 @@ export async function createDuePayout(
 }
 
 /** Keeps the payouts that earlier tests left behind out of the next batch. */
-export async function holdAllPayouts(server: TestServer): Promise<void> {
+export async function holdAllPayouts(server: ServerAccess): Promise<void> {
   await server.context.db
     .update(payouts)
     .set({ holdReason: 'Left by an earlier test' })

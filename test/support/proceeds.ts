@@ -4,7 +4,7 @@ import type { BankAccountInput } from '@gareichi/core/bank/bankAccountInput';
 import type { ApiClient } from '@gareichi/core/client/apiClient';
 import { insertCompletedSales } from './bulkSales';
 import { createMember, type Member } from './members';
-import type { TestServer } from './testServer';
+import type { ServerAccess } from './testServer';
 
 // One week without a holiday, at 10:00 in Japan.
 export const TUESDAY = '2027-06-08T10:00:00+09:00';
@@ -32,7 +32,7 @@ export async function saveBankAccount(
 
 /** Creates a member with a bank account and completed sales. By default the balance is 10,800 yen. */
 export async function createFundedSeller(
-  server: TestServer,
+  server: ServerAccess,
   sales = { saleCount: 1, price: 12_000 },
 ): Promise<Member> {
   const seller = await createMember(server);

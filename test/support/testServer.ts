@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { ServerContext } from '@gareichi/server/context';
 import { createDirectoryMediaStore } from '@gareichi/server/media/mediaStore';
 import { dropDatabase } from '../../dev/server/databaseAdmin';
 import {
@@ -15,6 +16,12 @@ export type TestServerOptions = Pick<
   DevServerOptions,
   'browserAppDirectory' | 'consoleDirectory' | 'overrideServices'
 >;
+
+/** Enough to arrange state, whether the server runs in this process or in another. */
+export interface ServerAccess {
+  url: string;
+  context: Pick<ServerContext, 'db' | 'clock'>;
+}
 
 export interface TestServer extends DevServer {
   /** Moves the business clock (`null` is real time) and runs the work that fell due. */

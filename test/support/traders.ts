@@ -9,7 +9,7 @@ import type { traderApplicationInputSchema } from '@gareichi/core/traders/trader
 import type { z } from 'zod';
 import { createFileForm } from '../../dev/server/memberClients';
 import { createMember, type Member } from './members';
-import type { TestServer } from './testServer';
+import type { ServerAccess } from './testServer';
 
 type ApplicationBody = z.input<typeof traderApplicationInputSchema>;
 
@@ -47,7 +47,7 @@ export async function applyAsTrader(
 
 /** Signs up a member, whose application a new staff member approves. */
 export async function createTrader(
-  server: TestServer,
+  server: ServerAccess,
   overrides?: Partial<ApplicationBody>,
 ): Promise<Member> {
   const [trader, staff] = await Promise.all([

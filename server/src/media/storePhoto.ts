@@ -5,7 +5,7 @@ import { type PhotoSource, processPhoto } from './processPhoto';
 import { media, type MediaRow } from './tables';
 
 export async function storePhoto(
-  { db, clock, mediaStore }: ServerContext,
+  { db, clock, mediaStore }: Pick<ServerContext, 'db' | 'clock' | 'mediaStore'>,
   ownerId: string,
   source: PhotoSource,
 ): Promise<MediaRow> {

@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE } from '@gareichi/core/api/pagination';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createSeededRandom } from '../../../bench/search/seededRandom';
-import { createListingGenerator } from '../../../bench/search/syntheticListings';
+import { createSeededRandom } from '../../../bench/support/seededRandom';
+import { createListingGenerator } from '../../../bench/support/syntheticListings';
 import { createMember } from '../../support/members';
 import { startSuiteServer } from '../../support/startSuiteServer';
 import { publishListings, removeAllListings, searchNames } from './searchSupport';
