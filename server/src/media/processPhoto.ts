@@ -1,5 +1,6 @@
 import { RequestError } from '@gareichi/core/errors/requestError';
 import {
+  MAX_PHOTO_EDGE_PX,
   MAX_PHOTO_MEGAPIXELS,
   PHOTO_LONG_EDGE_PX,
   PHOTO_MIME_TYPES,
@@ -47,6 +48,9 @@ async function validatePhoto(source: PhotoSource): Promise<{ pixelCount: number 
   const pixelCount = width * height;
   if (pixelCount > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
     throw new RequestError('photo_too_many_pixels');
+  }
+  if (Math.max(width, height) > MAX_PHOTO_EDGE_PX) {
+    throw new RequestError('photo_edge_too_long');
   }
   return { pixelCount };
 }

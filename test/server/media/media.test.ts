@@ -105,6 +105,12 @@ describe('the upload is rejected', () => {
     });
   });
 
+  test('over 16,384 pixels wide', async () => {
+    await expect(uploadImage(createSolidImage(16_385, 1).png())).rejects.toMatchObject({
+      code: 'photo_edge_too_long',
+    });
+  });
+
   test('over 50 megapixels', async () => {
     await expect(uploadImage(createSolidImage(7100, 7100).jpeg())).rejects.toMatchObject({
       code: 'photo_too_many_pixels',

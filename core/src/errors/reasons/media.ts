@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '../../media/photoLimits';
+import { MAX_PHOTO_EDGE_PX, MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '../../media/photoLimits';
 import type { ReasonTable } from '../reasonDefinition';
 
 export const mediaReasons = {
@@ -11,6 +11,11 @@ export const mediaReasons = {
     status: 413,
     ja: `写真は${MAX_PHOTO_MEGAPIXELS}メガピクセル以下にしてください`,
     en: `A photo can be up to ${MAX_PHOTO_MEGAPIXELS} megapixels`,
+  },
+  photo_edge_too_long: {
+    status: 413,
+    ja: `写真の長辺は${MAX_PHOTO_EDGE_PX}ピクセル以下にしてください`,
+    en: `A photo can be up to ${MAX_PHOTO_EDGE_PX} pixels on its long side`,
   },
   photo_unsupported: {
     status: 415,
