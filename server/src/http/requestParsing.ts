@@ -49,8 +49,10 @@ function parsePathParams(schema: z.ZodType, c: Context): unknown {
   return result.data;
 }
 
-function rejectMalformedBody(): never {
-  throw new RequestError('malformed_body');
+export function readJsonBody(c: Context): Promise<unknown> {
+  return c.req.json().catch(() => {
+    throw new RequestError('malformed_body');
+  });
 }
 
 function parseIdempotencyKey(c: Context, language: Language): string | undefined {
@@ -63,9 +65,7 @@ export async function parseRequest(c: Context, contract: RouteContract): Promise
   return {
     params: contract.params && parsePathParams(contract.params, c),
     query: contract.query && parseInput(contract.query, c.req.query(), language),
-    body:
-      contract.body &&
-      parseInput(contract.body, await c.req.json().catch(rejectMalformedBody), language),
+    body: contract.body && parseInput(contract.body, await readJsonBody(c), language),
     idempotencyKey: contract.idempotent && parseIdempotencyKey(c, language),
     language,
   };

@@ -4,7 +4,7 @@ import { PAYMENT_RETURN_PATH } from '@gareichi/core/orders/orderRules';
 import type { Feature } from '../feature';
 import { implementRoute } from '../http/implementRoute';
 import { limitBodySize } from '../http/mountRoute';
-import { getRequestLanguage } from '../http/requestParsing';
+import { getRequestLanguage, readJsonBody } from '../http/requestParsing';
 import { refundHandlers } from './refundHandlers';
 import { processDueRefundsTask, processRefundJob } from './refunds';
 import { callProcessor, cancelStaleAttemptsTask, handlePaymentEvent } from './syncPayment';
@@ -37,7 +37,7 @@ export const paymentsFeature: Feature = {
       if (!context.paymentProcessor.isWebhookAuthentic(rawBody, c.req.raw.headers)) {
         throw new RequestError('invalid_signature');
       }
-      const event = context.paymentProcessor.parseWebhook(rawBody);
+      const event = context.paymentProcessor.parseWebhook(await readJsonBody(c));
       if (event) {
         await callProcessor(context, () => handlePaymentEvent(context, event));
       }

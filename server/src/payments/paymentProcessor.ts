@@ -80,5 +80,5 @@ export interface PaymentProcessor {
   refundPayment(request: RefundRequest): Promise<RefundState>;
   isWebhookAuthentic(rawBody: Buffer, headers: Headers): boolean;
   /** Returns `null` for an event that concerns none of our attempts. */
-  parseWebhook(rawBody: Buffer): PaymentEvent | null;
+  parseWebhook(body: unknown): PaymentEvent | null;
 }

@@ -155,8 +155,8 @@ export class KomojuProcessor implements PaymentProcessor {
     return actual.length === expected.length && timingSafeEqual(actual, expected);
   }
 
-  parseWebhook(rawBody: Buffer): PaymentEvent | null {
-    const payment = paymentEventSchema.safeParse(JSON.parse(rawBody.toString())).data?.data;
+  parseWebhook(body: unknown): PaymentEvent | null {
+    const payment = paymentEventSchema.safeParse(body).data?.data;
     return payment
       ? { attemptId: payment.external_order_num, processorRef: payment.session ?? payment.id }
       : null;

@@ -1,3 +1,4 @@
+import { createRequiredTextSchema } from '@gareichi/core/validation/fieldSchemas';
 import { z } from 'zod';
 import type { PaymentInstructions, PaymentState } from '../paymentProcessor';
 
@@ -45,11 +46,13 @@ export const sessionSchema = z.object({
 });
 type KomojuSession = z.output<typeof sessionSchema>;
 
+const resourceIdSchema = createRequiredTextSchema(255);
+
 export const paymentEventSchema = z.object({
   type: z.string().startsWith('payment.'),
   data: z.object({
-    id: z.string(),
-    session: z.string().nullish(),
+    id: resourceIdSchema,
+    session: resourceIdSchema.nullish(),
     external_order_num: z.uuid(),
   }),
 });
