@@ -19,12 +19,11 @@ export function logRequests(logger: Logger): MiddlewareHandler {
       status: c.res.status,
       durationMs: Math.round(performance.now() - startTime),
     };
-    if (c.error === undefined) {
-      logger.info(entry, 'Request completed');
-    } else if (c.error instanceof RequestError) {
-      logger.info({ ...entry, code: c.error.code }, 'Request rejected');
-    } else {
+    if (entry.status === 500) {
       logger.error({ ...entry, err: c.error }, 'Request failed');
+    } else {
+      const code = c.error instanceof RequestError ? c.error.code : undefined;
+      logger.info({ ...entry, code }, 'Request completed');
     }
   };
 }
