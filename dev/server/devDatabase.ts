@@ -14,6 +14,7 @@ export interface DevDatabase {
   logins: TestLogin[] | null;
   mediaStore: MediaStore;
   saveLogins: (logins: TestLogin[]) => Promise<void>;
+  close: () => Promise<void>;
 }
 
 /** Keeps files beside the rows that refer to them, so any checkout can open the same database. */
@@ -89,5 +90,6 @@ export async function openDevDatabase(databaseUrl: string): Promise<DevDatabase>
     async saveLogins(logins) {
       await pool.query(`update ${MARK_TABLE} set logins = $1`, [JSON.stringify(logins)]);
     },
+    close: () => pool.end(),
   };
 }
