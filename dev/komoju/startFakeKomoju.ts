@@ -62,9 +62,18 @@ export async function mountFakeKomoju(
   routes.route(API_PATH, createApiRoutes(komoju));
   routes.route(BASE_PATH, createHostedPages(komoju));
   routes.post('/dev/payments/:orderId', async c => {
-    const { outcome } = await parseBody(c, outcomeSchema);
-    await komoju.settleOrder(c.req.param('orderId'), outcome);
-    return c.json({});
+    try {
+      const { outcome } = await parseBody(c, outcomeSchema);
+      await komoju.settleOrder(c.req.param('orderId'), outcome);
+      return c.json({});
+    } catch (error) {
+      if (!(error instanceof HTTPException)) {
+        throw error;
+      }
+      // This route is Gareichi's, so it answers in the API's error format and not in KOMOJU's.
+      const message = `The stand-in processor rejected the outcome with code ${error.message}`;
+      return c.json({ code: error.message, message }, error.status);
+    }
   });
   app.route('/', routes);
   return komoju;

@@ -1,5 +1,5 @@
 import type { ServerContext } from '@gareichi/server/context';
-import { parseInput } from '@gareichi/server/http/requestParsing';
+import { parseInput, readJsonBody } from '@gareichi/server/http/requestParsing';
 import { listings } from '@gareichi/server/listings/tables';
 import { orders } from '@gareichi/server/orders/tables';
 import { eq } from 'drizzle-orm';
@@ -8,7 +8,11 @@ import { z } from 'zod';
 import type { MovableClock } from './movableClock';
 import type { Outbox } from './outbox';
 
-const clockBodySchema = z.object({ now: z.iso.datetime({ offset: true }).nullable() });
+const instantSchema = z.union([
+  z.iso.datetime({ offset: true }),
+  z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+]);
+const clockBodySchema = z.object({ now: instantSchema.nullable() });
 
 export interface StandIns {
   clock: MovableClock;
@@ -19,7 +23,7 @@ export function mountClockRoutes(app: Hono, context: ServerContext, clock: Movab
   app.get('/dev/clock', c => c.json({ now: clock.now() }));
 
   app.post('/dev/clock', async c => {
-    const { now } = parseInput(clockBodySchema, await c.req.json(), 'en');
+    const { now } = parseInput(clockBodySchema, await readJsonBody(c), 'en');
     clock.moveTo(now === null ? null : new Date(now));
     await context.jobQueue.runDueWork(context);
     return c.json({ now: clock.now() });

@@ -13,6 +13,7 @@ test.each([
   '+81 90 1234 5678',
   '＋81 (0)90-1234-5678',
   '81-90-1234-5678',
+  '\u202d090-1234-5678\u202c',
 ])('the mobile number %s is normalized', text => {
   expect(mobilePhoneSchema.parse(text)).toBe('+819012345678');
 });

@@ -36,7 +36,7 @@ const cashChoiceSchema = z.object({
   paymentMethod: z.literal('konbini'),
   payAt: z.enum(PAY_AT_OPTIONS),
   /** `email` if the account has none, and both names for an ATM. */
-  payer: payerSchema.default({}),
+  payer: payerSchema.nullish(),
 });
 
 export const paymentChoiceSchema = z.discriminatedUnion('paymentMethod', [
@@ -49,7 +49,7 @@ const purchaseShape = {
   listingId: idSchema,
   addressId: idSchema,
   /** The price that the buyer saw. */
-  expectedPrice: z.int().optional(),
+  expectedPrice: z.int().nullish(),
 };
 
 export const orderInputSchema = z.discriminatedUnion('paymentMethod', [

@@ -1,6 +1,7 @@
 // CP932 encodes the yen sign as a backslash.
 const YEN_AMOUNT_PATTERN = /^[¥\\]?\s*(\d+|\d{1,3}(?:[,、 ]\d{3})+)\s*(?:円|yen)?$/i;
-const DIGIT_SEPARATOR_PATTERN = /[\s\-‐‑‒–—―−ー()〒]/g;
+// Format characters (Cf) are the invisible direction marks around a number copied from contacts.
+const DIGIT_SEPARATOR_PATTERN = /[\s\p{Cf}\-‐‑‒–—―−ー()〒]/gu;
 
 /**
  * Parses whole yen as people type it, such as `１２，０００円`. Returns `null` for anything else,

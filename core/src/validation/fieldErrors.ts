@@ -35,10 +35,19 @@ export function createParseOptions(language: Language): { error: z.core.$ZodErro
   return { error: issue => getFieldErrorMessage(issue, language) };
 }
 
+/** Replaces the issue of a failed top-level union with those of the option that has the fewest. */
+function expandUnionIssue(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
+  if (issue.code !== 'invalid_union' || issue.path.length > 0) {
+    return [issue];
+  }
+  const [closestIssues] = [...issue.errors].sort((left, right) => left.length - right.length);
+  return closestIssues ?? [issue];
+}
+
 /** Keeps the first message of each field. */
 export function toFieldErrors(error: z.ZodError): FieldErrors {
   const fieldErrors: FieldErrors = {};
-  for (const issue of error.issues) {
+  for (const issue of error.issues.flatMap(expandUnionIssue)) {
     fieldErrors[issue.path.join('.')] ??= issue.message;
   }
   return fieldErrors;

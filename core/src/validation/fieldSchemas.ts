@@ -8,6 +8,7 @@ import { REQUIRED_TEXT, withMessage } from './fieldErrors';
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 // Control characters other than tab and line breaks, and lone surrogates.
 const UNSUPPORTED_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -41,9 +42,12 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .meta({ description: `At most ${maxLength} graphemes.` });
 }
 
-/** Trimmed text of 1 to `maxLength` graphemes. */
+/** Trimmed text of at most `maxLength` graphemes, of which at least one is visible. */
 export function createRequiredTextSchema(maxLength: number): z.ZodString {
-  return createTextSchema(maxLength).refine(text => text !== '', withMessage(REQUIRED_TEXT));
+  return createTextSchema(maxLength).refine(
+    text => VISIBLE_CHARACTER_PATTERN.test(text),
+    withMessage(REQUIRED_TEXT),
+  );
 }
 
 /** Trimmed text of at most `maxLength` graphemes. Empty or absent text becomes `null`. */

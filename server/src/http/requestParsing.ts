@@ -60,11 +60,16 @@ function parseIdempotencyKey(c: Context, language: Language): string | undefined
   return parseInput(idempotencyHeaderSchema, headers, language)['Idempotency-Key'];
 }
 
+/** An empty parameter, as in `?q=&category=`, counts as absent. */
+function readQuery(c: Context): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(c.req.query()).filter(([, value]) => value !== ''));
+}
+
 export async function parseRequest(c: Context, contract: RouteContract): Promise<ParsedRequest> {
   const language = getRequestLanguage(c);
   return {
     params: contract.params && parsePathParams(contract.params, c),
-    query: contract.query && parseInput(contract.query, c.req.query(), language),
+    query: contract.query && parseInput(contract.query, readQuery(c), language),
     body: contract.body && parseInput(contract.body, await readJsonBody(c), language),
     idempotencyKey: contract.idempotent && parseIdempotencyKey(c, language),
     language,

@@ -15,7 +15,7 @@ import { type ListingRow, listings } from '../listings/tables';
 import { lockListing } from '../listings/writeListings';
 import { type OrderRow, orders } from './tables';
 
-/** How long a listing stays reserved if the server dies before the processor answers. */
+/** How long a listing stays reserved if the server crashes before the processor answers. */
 const PAYMENT_SETUP_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export function isUnpaidPurchaseOf(buyerId: string): SQL | undefined {
@@ -72,7 +72,7 @@ export async function reserveListing(
   const parties = await lockParties(tx, buyerId, input.listingId);
   const listing = await lockListing(tx, input.listingId);
   await assertPurchasable(tx, buyerId, listing, parties);
-  if (input.expectedPrice !== undefined && input.expectedPrice !== listing.price) {
+  if (typeof input.expectedPrice === 'number' && input.expectedPrice !== listing.price) {
     throw new RequestError('price_changed', { details: { price: listing.price } });
   }
 
