@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bannerInputSchema } from '../ads/bannerInput';
-import { staffReasonSchema } from '../staff/staffActionTypes';
+import { staffDecisionSchema } from '../staff/staffActionTypes';
 import { idParamsSchema, timestampSchema } from '../validation/fieldSchemas';
 import { photoSchema } from './mediaRoutes';
 import { createPageSchema, pageQuerySchema } from './pagination';
@@ -64,7 +64,7 @@ export const bannerRoutes = {
     summary: 'Delete a banner',
     access: 'staff',
     params: idParamsSchema,
-    body: z.object({ reason: staffReasonSchema }),
+    body: staffDecisionSchema,
     response: emptyResponseSchema,
   }),
 };

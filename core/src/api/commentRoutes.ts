@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { staffReasonSchema } from '../staff/staffActionTypes';
+import { staffDecisionSchema } from '../staff/staffActionTypes';
 import {
   createRequiredTextSchema,
   idParamsSchema,
@@ -58,7 +58,7 @@ export const commentRoutes = {
     summary: 'Delete any comment',
     access: 'staff',
     params: idParamsSchema,
-    body: z.object({ reason: staffReasonSchema }),
+    body: staffDecisionSchema,
     response: emptyResponseSchema,
   }),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PAYOUT_FAILURE_REASONS } from '../payouts/payoutOptions';
-import { staffReasonSchema } from '../staff/staffActionTypes';
+import { staffDecisionSchema } from '../staff/staffActionTypes';
 import { createTextSchema, idParamsSchema, timestampSchema } from '../validation/fieldSchemas';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { payoutSchema } from './proceedsRoutes';
@@ -59,6 +59,8 @@ const reconciliationSchema = z.object({
   }),
   /** The money received and not refunded, less everything that accounts for it. */
   difference: z.number(),
+  /** The part of `balances` that a bank returned after the member had deleted their account. */
+  deletedMemberBalances: z.array(z.object({ userId: z.string(), balance: z.number() })),
   /** The largest records on which two tables disagree. */
   discrepancies: z.array(
     z.object({
@@ -77,7 +79,6 @@ export const payoutFailureSchema = z.object({
   /** For the staff log only. */
   note: createTextSchema(500).default(''),
 });
-const reasonBodySchema = z.object({ reason: staffReasonSchema });
 /** The revision that the staff member saw, so that two of them cannot act on different files. */
 const fileRevisionBodySchema = z.object({ fileRevision: z.int() });
 
@@ -103,7 +104,7 @@ export const payoutBatchRoutes = {
     summary: 'Keep a payout out of the batch',
     access: 'staff',
     params: idParamsSchema,
-    body: reasonBodySchema,
+    body: staffDecisionSchema,
     response: emptyResponseSchema,
   }),
   releasePayout: defineRoute({
@@ -112,7 +113,7 @@ export const payoutBatchRoutes = {
     summary: 'Let a held payout, or that of a suspended member, into the batch',
     access: 'staff',
     params: idParamsSchema,
-    body: reasonBodySchema,
+    body: staffDecisionSchema,
     response: emptyResponseSchema,
   }),
   failPayout: defineRoute({
@@ -172,7 +173,7 @@ export const payoutBatchRoutes = {
     summary: 'Void a file that the bank did not take and issue a new one',
     access: 'staff',
     params: idParamsSchema,
-    body: fileRevisionBodySchema.extend(reasonBodySchema.shape),
+    body: fileRevisionBodySchema.extend(staffDecisionSchema.shape),
     response: payoutBatchSchema,
   }),
   confirmBatch: defineRoute({

@@ -5,7 +5,7 @@ import {
   REPORT_STATUSES,
   REPORT_TARGET_TYPES,
 } from '../listings/reportOptions';
-import { staffReasonSchema } from '../staff/staffActionTypes';
+import { staffDecisionSchema } from '../staff/staffActionTypes';
 import {
   createTextSchema,
   idParamsSchema,
@@ -69,7 +69,7 @@ export const reportRoutes = {
     summary: 'Close an open report',
     access: 'staff',
     params: idParamsSchema,
-    body: z.object({ reason: staffReasonSchema }),
+    body: staffDecisionSchema,
     response: emptyResponseSchema,
   }),
 };

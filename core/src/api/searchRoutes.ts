@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { dictionarySchema } from '../dictionary/dictionary';
 import { dictionaryEntrySchema, ENTRY_KINDS } from '../dictionary/dictionaryEntry';
 import { termInputSchema } from '../dictionary/termInput';
-import { modelYearInputSchema } from '../listings/listingInput';
+import { modelYearInputSchema, YEAR_ORDER_TEXT } from '../listings/listingInput';
 import { CATEGORY_IDS, CONDITIONS } from '../listings/listingOptions';
 import { MAX_FITMENT_LENGTH } from '../listings/listingRules';
-import { staffReasonSchema } from '../staff/staffActionTypes';
+import { staffDecisionSchema } from '../staff/staffActionTypes';
 import { withMessage } from '../validation/fieldErrors';
 import {
   createTextSchema,
@@ -79,10 +79,7 @@ export const searchQueryInputSchema = searchQuerySchema
   .partial()
   .refine(({ yearFrom, yearTo }) => isOrdered(yearFrom, yearTo), {
     path: ['yearTo'],
-    ...withMessage({
-      ja: '開始年以降の年を入力してください',
-      en: 'The last year cannot be before the first',
-    }),
+    ...withMessage(YEAR_ORDER_TEXT),
   })
   .refine(({ priceMin, priceMax }) => isOrdered(priceMin, priceMax), {
     path: ['priceMax'],
@@ -205,7 +202,7 @@ export const searchRoutes = {
     summary: 'Delete a dictionary entry',
     access: 'staff',
     params: idParamsSchema,
-    body: z.object({ reason: staffReasonSchema }),
+    body: staffDecisionSchema,
     response: emptyResponseSchema,
   }),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ORDER_STATUSES, REFUND_REASONS, REFUND_STATUSES } from '../orders/orderOptions';
-import { staffReasonSchema } from '../staff/staffActionTypes';
+import { staffDecisionSchema } from '../staff/staffActionTypes';
 import { idParamsSchema, idSchema } from '../validation/fieldSchemas';
 import { messageSchema, orderEventSchema, orderSummarySchema, refundSchema } from './orderSchemas';
 import { createPageSchema, pageQuerySchema } from './pagination';
@@ -27,7 +27,7 @@ const STAFF_DECISION = {
   method: 'POST',
   access: 'staff',
   params: idParamsSchema,
-  body: z.object({ reason: staffReasonSchema }),
+  body: staffDecisionSchema,
 } as const;
 
 export const staffOrderRoutes = {
@@ -92,6 +92,12 @@ export const staffOrderRoutes = {
     ...STAFF_DECISION,
     path: '/staff/refunds/{id}/retry',
     summary: 'Submit a failed refund again',
+    response: staffRefundSchema,
+  }),
+  settleRefund: defineRoute({
+    ...STAFF_DECISION,
+    path: '/staff/refunds/{id}/settle',
+    summary: 'Record that the operator itself paid a cash refund that lacks a usable bank account',
     response: staffRefundSchema,
   }),
 };

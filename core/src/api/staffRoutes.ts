@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TRADER_STATUSES } from '../accounts/accountFields';
 import { getOptionIds } from '../i18n/options';
-import { STAFF_ACTION_LABELS, staffReasonSchema } from '../staff/staffActionTypes';
+import { STAFF_ACTION_LABELS, staffDecisionSchema } from '../staff/staffActionTypes';
 import { createTextSchema, idParamsSchema, timestampSchema } from '../validation/fieldSchemas';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { defineRoute, emptyResponseSchema } from './routeContract';
@@ -38,7 +38,7 @@ const LOGGED_ACTION = {
   method: 'POST',
   access: 'staff',
   params: idParamsSchema,
-  body: z.object({ reason: staffReasonSchema }),
+  body: staffDecisionSchema,
   response: emptyResponseSchema,
 } as const;
 

@@ -30,6 +30,11 @@ import {
   PHOTO_REQUIRED_TEXT,
 } from './listingRules';
 
+export const YEAR_ORDER_TEXT = {
+  ja: '開始年以降の年を入力してください',
+  en: 'The last year cannot be before the first',
+};
+
 function parseYearInput(text: string): number | null {
   const digits = text
     .normalize('NFKC')
@@ -81,10 +86,7 @@ export const listingFieldsSchema = z
   })
   .refine(({ yearFrom, yearTo }) => !yearFrom || !yearTo || yearFrom <= yearTo, {
     path: ['yearTo'],
-    ...withMessage({
-      ja: '開始年以降の年を入力してください',
-      en: 'The last year cannot be before the first',
-    }),
+    ...withMessage(YEAR_ORDER_TEXT),
   });
 export type ListingFields = z.output<typeof listingFieldsSchema>;
 

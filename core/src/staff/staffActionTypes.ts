@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import { createRequiredTextSchema } from '../validation/fieldSchemas';
 
 /** Why a staff member took an action. */
 export const staffReasonSchema = createRequiredTextSchema(500);
+export const staffDecisionSchema = z.object({ reason: staffReasonSchema });
 
 export const STAFF_ACTION_LABELS = {
   approve_trader: { ja: '業者登録を承認', en: 'Approved a trader' },
@@ -17,6 +19,7 @@ export const STAFF_ACTION_LABELS = {
   cancel_order: { ja: '取引をキャンセル', en: 'Cancelled an order' },
   retry_refund: { ja: '返金を再実行', en: 'Retried a refund' },
 
+  settle_refund: { ja: '手動返金を記録', en: 'Recorded a manual refund' },
   hold_payout: { ja: '振込を保留', en: 'Held a payout' },
   release_payout: { ja: '振込の保留を解除', en: 'Released a payout' },
   fail_payout: { ja: '振込失敗を記録', en: 'Marked a payout as failed' },

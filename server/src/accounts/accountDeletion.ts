@@ -43,9 +43,9 @@ export const deleteMemberMediaJob: JobDefinition<{ userId: string }> = {
   run: (context, { userId }) => deleteUnusedMedia(context, eq(media.ownerId, userId)),
 };
 
-/** Locks the member against new orders and payouts until `tx` ends, and reads what is unsettled. */
+/** Blocks every new row that refers to the member until `tx` ends, and reads what is unsettled. */
 async function lockDeletionStatus(tx: Transaction, userId: string): Promise<DeletionStatus> {
-  await lockActiveUser(tx, userId);
+  await lockActiveUser(tx, userId, 'update');
   // Orders are counted first, because an order that ends meanwhile adds a refund or a balance.
   const orderCounts = await countUnsettledOrders(tx, userId);
   return getDeletionStatus({ ...orderCounts, ...(await lockProceeds(tx, userId)) });

@@ -33,3 +33,25 @@ export const EMAIL_RELEASED_NOTICE: AccountNotice = {
   },
   target: { type: 'my_page' },
 };
+
+export const SUSPENDED_NOTICE: AccountNotice = {
+  kind: 'account',
+  title: { ja: 'アカウントの利用を停止しました', en: 'Your account is suspended' },
+  body: {
+    ja: '出品・購入・メッセージ・コメントはご利用いただけません。進行中の取引の発送と振込申請は引き続き行えます。',
+    en: 'You cannot list, buy, message or comment. You can still ship open orders and request payouts.',
+  },
+  target: { type: 'my_page' },
+  delivery: 'mail',
+};
+
+export const REINSTATED_NOTICE: AccountNotice = {
+  kind: 'account',
+  title: { ja: 'アカウントの利用停止を解除しました', en: 'Your suspension has ended' },
+  body: {
+    ja: 'すべての機能をご利用いただけます。出品中の商品も再び表示されます。',
+    en: 'You can use everything again, and your listings are visible again.',
+  },
+  target: { type: 'my_page' },
+  delivery: 'mail',
+};

@@ -61,12 +61,12 @@ export const authHandlers = [
   implementRoute(authRoutes.resetPassword, async ({ body }, context) => {
     const { email, code, newPassword } = body;
     await consumeCode(context, { purpose: 'password_reset', destination: email }, code);
-    const holder = await findUserByEmail(context.db, email);
+    const existingUser = await findUserByEmail(context.db, email);
     // The address can have passed to another account since the code was sent.
-    if (!holder?.emailVerifiedAt) {
+    if (!existingUser?.emailVerifiedAt) {
       throw new RequestError('invalid_code');
     }
-    const user = await replacePassword(context, { userId: holder.id, newPassword });
+    const user = await replacePassword(context, { userId: existingUser.id, newPassword });
     return createSession(context, { user, isNewUser: false });
   }),
 

@@ -32,13 +32,13 @@ export async function releaseUnconfirmedEmail(
   tx: Transaction,
   email: string,
 ): Promise<void> {
-  const [previousHolder] = await tx
+  const [previousUser] = await tx
     .update(users)
     .set({ email: null, releasedEmail: email })
     .where(and(eq(users.email, email), isNull(users.emailVerifiedAt)))
     .returning();
-  if (previousHolder) {
-    await notifyUser(context, tx, { ...EMAIL_RELEASED_NOTICE, userId: previousHolder.id });
+  if (previousUser) {
+    await notifyUser(context, tx, { ...EMAIL_RELEASED_NOTICE, userId: previousUser.id });
   }
 }
 

@@ -18,9 +18,9 @@ export async function signUpUnconfirmed(
   { email, password }: EmailCredentials,
   language: Language,
 ): Promise<AuthenticatedUser> {
-  const holder = await findUserByEmail(context.db, email);
-  if (holder) {
-    throw new RequestError(holder.emailVerifiedAt ? 'email_taken' : 'email_unconfirmed');
+  const existingUser = await findUserByEmail(context.db, email);
+  if (existingUser) {
+    throw new RequestError(existingUser.emailVerifiedAt ? 'email_taken' : 'email_unconfirmed');
   }
 
   await requestCode(context, { purpose: 'email_confirmation', destination: email, language });
@@ -37,10 +37,14 @@ export async function signUpWithCode(
 ): Promise<AuthenticatedUser> {
   await consumeCode(context, { purpose: 'email_confirmation', destination: email }, code);
 
-  const holder = await findUserByEmail(context.db, email);
-  if (holder && !holder.emailVerifiedAt && (await isPasswordOf(holder, password))) {
+  const existingUser = await findUserByEmail(context.db, email);
+  if (
+    existingUser &&
+    !existingUser.emailVerifiedAt &&
+    (await isPasswordOf(existingUser, password))
+  ) {
     // The same person is signing up again. A second account would make the first unreachable.
-    return { user: await setConfirmedEmail(context, holder.id, email), isNewUser: false };
+    return { user: await setConfirmedEmail(context, existingUser.id, email), isNewUser: false };
   }
 
   const passwordHash = await hashPassword(password);

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Database } from '../database/connection';
-import { users } from './tables';
+import { type UserRow, users } from './tables';
 
 /**
  * Resolves to `false` if no member has confirmed `email`. An unconfirmed address never
@@ -16,4 +16,9 @@ export async function setStaffRole(
     .set({ isStaff })
     .where(and(eq(users.email, email), isNotNull(users.emailVerifiedAt)));
   return rowCount === 1;
+}
+
+/** A suspension also suspends the staff role. */
+export function isActiveStaff(user: Pick<UserRow, 'isStaff' | 'suspended'>): boolean {
+  return user.isStaff && !user.suspended;
 }

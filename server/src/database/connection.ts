@@ -2,12 +2,13 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { SettingsError } from '../settingsError';
-import { getOnlyRow } from './rows';
+import { getOnlyRow, isDeadlock } from './rows';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
 /** Releases the row locks of a server that lost its network in the middle of a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const MAX_DEADLOCK_RETRY_COUNT = 2;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
@@ -21,6 +22,19 @@ export function toUnreachableDatabaseError(cause: NodeJS.ErrnoException): Settin
   );
 }
 
+/** PostgreSQL rolls back one transaction of a deadlock entirely, so that one is safe to repeat. */
+async function retryOnDeadlock<Result>(runTransaction: () => Promise<Result>): Promise<Result> {
+  for (let retryCount = 0; ; retryCount += 1) {
+    try {
+      return await runTransaction();
+    } catch (error) {
+      if (!isDeadlock(error) || retryCount === MAX_DEADLOCK_RETRY_COUNT) {
+        throw error;
+      }
+    }
+  }
+}
+
 /**
  * Replaces Drizzle's `transaction` on a pool, which never releases its connection if BEGIN fails
  * (0.45). Each connection dropped at that moment would shrink the pool until no query could run.
@@ -32,7 +46,7 @@ function createTransactionRunner(pool: Pool): Database['transaction'] {
     try {
       const db = databaseByClient.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
       databaseByClient.set(client, db);
-      return await db.transaction(task, config);
+      return await retryOnDeadlock(() => db.transaction(task, config));
     } finally {
       client.release();
     }

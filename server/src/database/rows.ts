@@ -1,6 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
+const DEADLOCK_SQLSTATE = '40P01';
+
 /** Returns the row of a query that always yields one, such as an insert with `returning`. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
   const [row] = rows;
@@ -10,10 +12,16 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   return row;
 }
 
+function findDatabaseError(error: unknown): DatabaseError | undefined {
+  return error instanceof DrizzleQueryError && error.cause instanceof DatabaseError
+    ? error.cause
+    : undefined;
+}
+
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof DatabaseError &&
-    error.cause.constraint === constraintName
-  );
+  return findDatabaseError(error)?.constraint === constraintName;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return findDatabaseError(error)?.code === DEADLOCK_SQLSTATE;
 }

@@ -87,6 +87,18 @@ export class JobQueue {
     await this.boss.send(job.name, payload, { db: fromDrizzle(tx, sql) });
   }
 
+  /** Like `enqueueJob`, with one query for any number of `payloads`. */
+  async enqueueJobs<Payload extends object>(
+    tx: QueryRunner,
+    job: JobDefinition<Payload>,
+    payloads: Payload[],
+  ): Promise<void> {
+    if (payloads.length > 0) {
+      const rows = payloads.map(data => ({ data }));
+      await this.boss.insert(job.name, rows, { db: fromDrizzle(tx, sql) });
+    }
+  }
+
   /** Resolves once no job is ready or running on this server. */
   async drainJobs(): Promise<void> {
     await this.boss.drain();

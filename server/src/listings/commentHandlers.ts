@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@gareichi/core/calendar/durations';
 import { RequestError } from '@gareichi/core/errors/requestError';
 import { and, eq, getTableColumns, not, notInArray } from 'drizzle-orm';
 import { isBlockedBetween } from '../accounts/blocks';
+import { lockActiveUser } from '../accounts/lockActiveUser';
 import { blocks, users } from '../accounts/tables';
 import { publicUserColumns, toPublicUser } from '../accounts/userMappers';
 import type { QueryRunner } from '../database/connection';
@@ -64,6 +65,7 @@ export const commentHandlers = [
     const { caller, params, body, idempotencyKey } = request;
     await enforceRateLimit(context.db, COMMENT_LIMIT, caller.id);
     const comment = await context.db.transaction(async tx => {
+      await lockActiveUser(tx, caller.id, 'key share');
       const listing = await getPublicListing(tx, params.id);
       if (await isBlockedBetween(tx, caller.id, listing.sellerId)) {
         throw new RequestError('comment_blocked');

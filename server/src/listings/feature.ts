@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import { commentHandlers } from './commentHandlers';
+import { detachRemovedPhotosTask } from './detachRemovedPhotos';
 import { likeHandlers } from './likeHandlers';
 import { listingHandlers } from './listingHandlers';
 import { reportHandlers } from './reportHandlers';
@@ -16,5 +17,6 @@ export const listingsFeature: Feature = {
     ...reportHandlers,
     ...sellerHandlers,
   ],
+  scheduledTasks: [detachRemovedPhotosTask],
   mountHandlers: mountSharePage,
 };

@@ -1,5 +1,6 @@
 import { listingRoutes } from '@gareichi/core/api/listingRoutes';
 import { RequestError } from '@gareichi/core/errors/requestError';
+import { lockActiveUser } from '../accounts/lockActiveUser';
 import type { Transaction } from '../database/connection';
 import { claimIdempotencyKey } from '../http/idempotency';
 import { implementRoute } from '../http/implementRoute';
@@ -22,6 +23,7 @@ async function lockOwnListing(
 export const listingHandlers = [
   implementRoute(listingRoutes.createListing, async ({ caller, body, idempotencyKey }, context) => {
     const listingId = await context.db.transaction(async tx => {
+      await lockActiveUser(tx, caller.id, 'key share');
       const { resourceId, isReplay } = await claimIdempotencyKey(tx, {
         userId: caller.id,
         scope: 'listing',

@@ -1,6 +1,6 @@
 import type { ListingSummary } from '@gareichi/core/api/listingRoutes';
 import type { ServerConfig } from '../context';
-import { toPhoto } from '../media/photoUrls';
+import { toCoverPhoto } from '../media/photoUrls';
 import { type ListingRow, listings } from './tables';
 
 /** The selection that `toListingSummary` needs. */
@@ -21,6 +21,5 @@ export function toListingSummary(
   config: ServerConfig,
   row: Pick<ListingRow, keyof typeof listingSummaryColumns>,
 ): ListingSummary {
-  const { coverMediaId: id, coverThumbhash: thumbhash } = row;
-  return { ...row, coverPhoto: id && thumbhash ? toPhoto(config, { id, thumbhash }) : null };
+  return { ...row, coverPhoto: toCoverPhoto(config, row) };
 }

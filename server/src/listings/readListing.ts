@@ -3,6 +3,7 @@ import { RequestError } from '@gareichi/core/errors/requestError';
 import { PUBLIC_LISTING_STATUSES } from '@gareichi/core/listings/listingRules';
 import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
+import { isActiveStaff } from '../accounts/staffRole';
 import { type UserRow, users } from '../accounts/tables';
 import { publicUserColumns, toPublicUser } from '../accounts/userMappers';
 import type { ServerContext } from '../context';
@@ -12,7 +13,7 @@ import { media } from '../media/tables';
 import { toListingSummary } from './listingSummary';
 import { likes, type ListingRow, listings, photos } from './tables';
 
-type Viewer = Pick<UserRow, 'id' | 'isStaff'> | null;
+type Viewer = Pick<UserRow, 'id' | 'isStaff' | 'suspended'> | null;
 type ListingDetail = z.input<typeof listingSchema>;
 
 const getListingDetailQuery = definePreparedQuery(db =>
@@ -38,7 +39,7 @@ const getListingDetailQuery = definePreparedQuery(db =>
 );
 
 function canViewListing(listing: ListingRow, isSellerSuspended: boolean, viewer: Viewer): boolean {
-  if (viewer?.isStaff) {
+  if (viewer && isActiveStaff(viewer)) {
     return true;
   }
   if (viewer?.id === listing.sellerId) {

@@ -8,6 +8,7 @@ import type { QueryRunner } from '../database/connection';
 import { fetchPage, mapPage } from '../database/pagination';
 import { implementRoute } from '../http/implementRoute';
 import { enforceRateLimit, type RateLimit } from '../http/rateLimit';
+import { assertNoConflictOfInterest } from '../staff/conflictOfInterest';
 import { logStaffAction } from '../staff/logStaffAction';
 import { getComment } from './commentHandlers';
 import { listingSummaryColumns, toListingSummary } from './listingSummary';
@@ -90,6 +91,7 @@ export const reportHandlers = [
       if (!report) {
         throw new RequestError('not_found');
       }
+      assertNoConflictOfInterest(caller.id, [report.reportedMemberId]);
       if (report.status === 'closed') {
         throw new RequestError('report_closed');
       }

@@ -24,3 +24,12 @@ export function toPhoto(
     thumbhash,
   };
 }
+
+/** Reads the cover columns that listings and orders share. */
+export function toCoverPhoto(
+  config: ServerConfig,
+  row: { coverMediaId: string | null; coverThumbhash: string | null },
+): Photo | null {
+  const { coverMediaId: id, coverThumbhash: thumbhash } = row;
+  return id && thumbhash ? toPhoto(config, { id, thumbhash }) : null;
+}

@@ -16,7 +16,7 @@ function selectOrderIds(db: QueryRunner, partyColumn: PgColumn, userId: string) 
   return db.select({ id: orders.id }).from(orders).where(eq(partyColumn, userId));
 }
 
-/** Call it after updating the member's row in `tx`, so that no new purchase can slip in. */
+/** Call it after updating the member's row in `tx`, whose lock blocks a concurrent purchase. */
 export async function cancelUnpaidPurchases(
   context: ServerContext,
   tx: Transaction,

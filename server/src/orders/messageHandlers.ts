@@ -7,6 +7,7 @@ import { OPEN_ORDER_STATUSES } from '@gareichi/core/orders/orderOptions';
 import { requireTransition } from '@gareichi/core/orders/orderProgress';
 import { eq } from 'drizzle-orm';
 import { isBlockedBetween } from '../accounts/blocks';
+import { lockActiveUser } from '../accounts/lockActiveUser';
 import type { Database } from '../database/connection';
 import { fetchPage } from '../database/pagination';
 import { getOnlyRow } from '../database/rows';
@@ -53,6 +54,7 @@ export const messageHandlers = [
       await enforceRateLimit(db, MESSAGE_LIMIT, caller.id);
 
       return db.transaction(async tx => {
+        await lockActiveUser(tx, caller.id, 'key share');
         const message = { orderId: order.id, senderId: caller.id, body: body.body };
         const { resourceId, isReplay } = await claimIdempotencyKey(tx, {
           userId: caller.id,

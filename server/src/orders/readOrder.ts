@@ -13,7 +13,7 @@ import { toPublicUser } from '../accounts/userMappers';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { fetchPage, mapPage } from '../database/pagination';
-import { toPhoto } from '../media/photoUrls';
+import { toCoverPhoto } from '../media/photoUrls';
 import { needsBankAccount } from '../payments/refunds';
 import { findOpenAttempt } from '../payments/syncPayment';
 import { type RefundRow, refunds } from '../payments/tables';
@@ -66,7 +66,6 @@ function toOrderSummary(
   { order, buyer, seller }: OrderWithParties,
   viewer: OrderActor,
 ): OrderSummary {
-  const { coverMediaId: id, coverThumbhash: thumbhash } = order;
   const isAddressHidden =
     viewer === 'seller' && (order.status === 'awaiting_payment' || order.status === 'cancelled');
   return {
@@ -74,7 +73,7 @@ function toOrderSummary(
     ...getOrderProgress(order, viewer, clock.now()),
     buyer: toPublicUser(config, buyer),
     seller: toPublicUser(config, seller),
-    coverPhoto: id && thumbhash ? toPhoto(config, { id, thumbhash }) : null,
+    coverPhoto: toCoverPhoto(config, order),
     total: getOrderTotal(order),
     addressSnapshot: isAddressHidden ? null : order.addressSnapshot,
   };

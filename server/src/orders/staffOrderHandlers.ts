@@ -1,10 +1,10 @@
 import { staffOrderRoutes } from '@gareichi/core/api/staffOrderRoutes';
-import { RequestError } from '@gareichi/core/errors/requestError';
 import type { OrderStatus } from '@gareichi/core/orders/orderOptions';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authorization';
 import type { ServerContext } from '../context';
 import { implementRoute } from '../http/implementRoute';
+import { assertNoConflictOfInterest } from '../staff/conflictOfInterest';
 import { logStaffAction } from '../staff/logStaffAction';
 import { isOrderOf } from './memberOrders';
 import { listOrders, readOrderAsStaff } from './readOrder';
@@ -28,9 +28,7 @@ async function decideOrder(
 ) {
   await context.db.transaction(async tx => {
     const order = await lockOrder(tx, params.id);
-    if (caller.id === order.buyerId || caller.id === order.sellerId) {
-      throw new RequestError('staff_own_order');
-    }
+    assertNoConflictOfInterest(caller.id, [order.buyerId, order.sellerId]);
     await transitionOrder(context, tx, order, { actor: 'staff', action, note: reason });
     await logStaffAction(context, tx, {
       staffId: caller.id,

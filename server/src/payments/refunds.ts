@@ -183,3 +183,19 @@ export async function resubmitRefund(
       .returning(),
   );
 }
+
+/** Records that the operator returned the money itself. `tx` must hold the lock on `refund`. */
+export async function recordManualRefund(
+  context: ServerContext,
+  tx: Transaction,
+  refund: RefundRow,
+): Promise<RefundRow> {
+  await notifyRefund(context, tx, refund, 'done');
+  return getOnlyRow(
+    await tx
+      .update(refunds)
+      .set(getRefundChanges(refund, { status: 'done' }, context.clock.now()))
+      .where(eq(refunds.id, refund.id))
+      .returning(),
+  );
+}

@@ -5,12 +5,13 @@ import {
   PAYOUT_FAILURE_LABELS,
   type PayoutFailureReason,
 } from '@gareichi/core/payouts/payoutOptions';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Caller } from '../accounts/authorization';
 import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
 import { notifyUser } from '../notifications/notifyUser';
+import { assertNoConflictOfInterest } from '../staff/conflictOfInterest';
 import { logStaffAction } from '../staff/logStaffAction';
 import { withBatchLock } from './batchLock';
 import { balanceEntries, type PayoutRow, payouts } from './tables';
@@ -38,6 +39,7 @@ export function setPayoutHold(
 ): Promise<void> {
   return withBatchLock(context, async tx => {
     const payout = await getPayoutRow(tx, payoutId);
+    assertNoConflictOfInterest(staff.id, [payout.userId]);
     if (payout.status !== 'requested') {
       throw new RequestError('payout_already_batched');
     }
@@ -58,6 +60,14 @@ export function setPayoutHold(
   });
 }
 
+/** A release applies to one suspension, so a new suspension holds the member's payouts again. */
+export async function revokePayoutReleases(tx: Transaction, userId: string): Promise<void> {
+  await tx
+    .update(payouts)
+    .set({ isReleasedWhileSuspended: false })
+    .where(and(eq(payouts.userId, userId), eq(payouts.status, 'requested')));
+}
+
 /** Returns the amount and the fee of a processing or paid payout to the member's balance. */
 export function failPayout(
   context: ServerContext,
@@ -67,6 +77,7 @@ export function failPayout(
   const { payoutId, failureReason, note } = failure;
   return withBatchLock(context, async tx => {
     const { status, userId, amount } = await getPayoutRow(tx, payoutId);
+    assertNoConflictOfInterest(staff.id, [userId]);
     if (status === 'requested') {
       throw new RequestError('payout_not_batched');
     }

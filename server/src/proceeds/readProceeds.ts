@@ -9,7 +9,7 @@ import type { Caller } from '../accounts/authorization';
 import type { ServerConfig, ServerContext } from '../context';
 import { fetchPage, mapPage } from '../database/pagination';
 import { getOnlyRow } from '../database/rows';
-import { toPhoto } from '../media/photoUrls';
+import { toCoverPhoto } from '../media/photoUrls';
 import { type OrderRow, orders } from '../orders/tables';
 import { sumYen } from './aggregates';
 import { findBankAccount, toMaskedBankAccount } from './bankAccounts';
@@ -26,9 +26,7 @@ function isPendingSaleOf(sellerId: string): SQL | undefined {
 }
 
 function toSale(config: ServerConfig, order: OrderRow): Sale {
-  const { coverMediaId: id, coverThumbhash: thumbhash } = order;
-  const coverPhoto = id && thumbhash ? toPhoto(config, { id, thumbhash }) : null;
-  return { ...order, coverPhoto };
+  return { ...order, coverPhoto: toCoverPhoto(config, order) };
 }
 
 export async function readProceeds(

@@ -1,7 +1,8 @@
 import type { Reconciliation } from '@gareichi/core/api/payoutBatchRoutes';
 import { ESCROW_ORDER_STATUSES } from '@gareichi/core/orders/orderOptions';
 import { IN_FLIGHT_PAYOUT_STATUSES } from '@gareichi/core/payouts/payoutOptions';
-import { desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, inArray, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import type { Database, Transaction } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
 import { orders } from '../orders/tables';
@@ -11,7 +12,7 @@ import { SNAPSHOT_TRANSACTION } from './ledger';
 import { balanceEntries, payouts } from './tables';
 
 type Discrepancy = Reconciliation['discrepancies'][number];
-type Totals = Omit<Reconciliation, 'difference' | 'discrepancies'>;
+type Totals = Omit<Reconciliation, 'difference' | 'deletedMemberBalances' | 'discrepancies'>;
 
 /** Compares, for each row of `table`, what the row implies with what other tables recorded. */
 interface CrossCheck {
@@ -120,6 +121,20 @@ async function readTotals(tx: Transaction): Promise<Totals> {
   };
 }
 
+function listDeletedMemberBalances(
+  tx: Transaction,
+): Promise<Reconciliation['deletedMemberBalances']> {
+  const balance = sumYen(balanceEntries.amount);
+  return tx
+    .select({ userId: users.id, balance })
+    .from(users)
+    .innerJoin(balanceEntries, eq(balanceEntries.userId, users.id))
+    .where(isNotNull(users.deletedAt))
+    .groupBy(users.id)
+    .having(ne(balance, 0))
+    .orderBy(desc(users.deletedAt));
+}
+
 export function readReconciliation(db: Database): Promise<Reconciliation> {
   return db.transaction(async tx => {
     const totals = await readTotals(tx);
@@ -131,6 +146,7 @@ export function readReconciliation(db: Database): Promise<Reconciliation> {
     const { escrow, refundsOwed, balances, payoutsInFlight, paidOut, feesEarned } = totals;
     const accountedFor = escrow + refundsOwed + balances + payoutsInFlight + paidOut + feesEarned;
     const difference = totals.received - totals.refundsMade - accountedFor;
-    return { ...totals, difference, discrepancies };
+    const deletedMemberBalances = await listDeletedMemberBalances(tx);
+    return { ...totals, difference, deletedMemberBalances, discrepancies };
   }, SNAPSHOT_TRANSACTION);
 }

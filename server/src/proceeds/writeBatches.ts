@@ -8,10 +8,8 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
-import { insertRows } from '../database/insertRows';
 import { getOnlyRow } from '../database/rows';
-import type { NewNotification } from '../notifications/notifyUser';
-import { notifications } from '../notifications/tables';
+import { type NewNotification, notifyUsers } from '../notifications/notifyUser';
 import { logStaffAction } from '../staff/logStaffAction';
 import { withBatchLock } from './batchLock';
 import { isInQueue } from './payoutQueues';
@@ -136,6 +134,7 @@ function createPaidNotification(
       en: `We sent ${formatYen(net)} to your bank account on ${formatJapanDate(transferDate, 'en')}.`,
     },
     target: { type: 'proceeds' },
+    delivery: 'mail',
   };
 }
 
@@ -154,13 +153,10 @@ export function confirmBatch(context: ServerContext, action: BatchAction): Promi
       .set({ status: 'paid', paidAt: now })
       .where(isProcessingIn(batch.id))
       .returning({ userId: payouts.userId, net: payouts.net });
-    await insertRows(
+    await notifyUsers(
+      context,
       tx,
-      notifications,
-      paidPayouts.map(payout => ({
-        ...createPaidNotification(payout, batch.transferDate),
-        createdAt: now,
-      })),
+      paidPayouts.map(payout => createPaidNotification(payout, batch.transferDate)),
     );
     await logStaffAction(context, tx, {
       staffId: action.staffId,

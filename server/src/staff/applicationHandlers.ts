@@ -8,6 +8,7 @@ import { implementRoute } from '../http/implementRoute';
 import { type NewNotification, notifyUser } from '../notifications/notifyUser';
 import { readApplication } from '../traders/applications';
 import { traderProfiles } from '../traders/tables';
+import { assertNoConflictOfInterest } from './conflictOfInterest';
 import { logStaffAction } from './logStaffAction';
 
 interface Review {
@@ -38,6 +39,7 @@ function describeReview({ isApproved, reason }: Review): Pick<NewNotification, '
 
 async function reviewApplication(context: ServerContext, review: Review): Promise<void> {
   const { staffId, userId, isApproved, reason } = review;
+  assertNoConflictOfInterest(staffId, [userId]);
   await context.db.transaction(async tx => {
     const { rowCount } = await tx
       .update(users)

@@ -3,6 +3,8 @@ import { staffRoutes } from '@gareichi/core/api/staffRoutes';
 import { RequestError } from '@gareichi/core/errors/requestError';
 import { idSchema } from '@gareichi/core/validation/fieldSchemas';
 import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { REINSTATED_NOTICE, SUSPENDED_NOTICE } from '../accounts/accountNotices';
+import { lockUser } from '../accounts/lockActiveUser';
 import { users } from '../accounts/tables';
 import { toCurrentUser } from '../accounts/userMappers';
 import type { Transaction } from '../database/connection';
@@ -11,6 +13,7 @@ import { fetchPage, mapPage } from '../database/pagination';
 import { implementRoute } from '../http/implementRoute';
 import { notifyUser } from '../notifications/notifyUser';
 import { cancelUnpaidPurchases } from '../orders/memberOrders';
+import { revokePayoutReleases } from '../proceeds/payoutActions';
 import { traderProfiles } from '../traders/tables';
 import { logStaffAction } from './logStaffAction';
 
@@ -30,11 +33,7 @@ function buildMemberCondition(queryText: string): SQL | undefined {
 }
 
 async function setSuspended(tx: Transaction, userId: string, suspended: boolean): Promise<void> {
-  const [user] = await tx
-    .select()
-    .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .for('no key update');
+  const user = await lockUser(tx, userId);
   if (!user) {
     throw new RequestError('not_found');
   }
@@ -74,23 +73,14 @@ export const memberHandlers = [
     await context.db.transaction(async tx => {
       await setSuspended(tx, params.id, true);
       await cancelUnpaidPurchases(context, tx, params.id);
+      await revokePayoutReleases(tx, params.id);
       await logStaffAction(context, tx, {
         ...body,
         staffId: caller.id,
         action: 'suspend_member',
         targetId: params.id,
       });
-      await notifyUser(context, tx, {
-        userId: params.id,
-        kind: 'account',
-        title: { ja: 'アカウントの利用を停止しました', en: 'Your account is suspended' },
-        body: {
-          ja: '出品・購入・メッセージ・コメントはご利用いただけません。進行中の取引の発送と振込申請は引き続き行えます。',
-          en: 'You cannot list, buy, message or comment. You can still ship open orders and request payouts.',
-        },
-        target: { type: 'my_page' },
-        delivery: 'mail',
-      });
+      await notifyUser(context, tx, { ...SUSPENDED_NOTICE, userId: params.id });
     });
     return {};
   }),
@@ -104,17 +94,7 @@ export const memberHandlers = [
         action: 'reinstate_member',
         targetId: params.id,
       });
-      await notifyUser(context, tx, {
-        userId: params.id,
-        kind: 'account',
-        title: { ja: 'アカウントの利用停止を解除しました', en: 'Your suspension has ended' },
-        body: {
-          ja: 'すべての機能をご利用いただけます。出品中の商品も再び表示されます。',
-          en: 'You can use everything again, and your listings are visible again.',
-        },
-        target: { type: 'my_page' },
-        delivery: 'mail',
-      });
+      await notifyUser(context, tx, { ...REINSTATED_NOTICE, userId: params.id });
     });
     return {};
   }),

@@ -8,6 +8,7 @@ import { createRequiredTextSchema } from '@gareichi/core/validation/fieldSchemas
 import { and, eq, lt, not, type SQL } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
 import type { z } from 'zod';
+import { isActiveStaff } from '../accounts/staffRole';
 import type { UserRow } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
@@ -68,7 +69,7 @@ export async function readDocument(
   viewer: UserRow,
 ): Promise<z.input<typeof fileResponseSchema>> {
   const [row] = await db.select().from(traderDocuments).where(eq(traderDocuments.id, documentId));
-  const canView = row && (row.ownerId === viewer.id || (viewer.isStaff && !viewer.suspended));
+  const canView = row && (row.ownerId === viewer.id || isActiveStaff(viewer));
   const bytes = canView && (await mediaStore.readFile(getDocumentKey(documentId)));
   if (!row || !bytes) {
     throw new RequestError('not_found');

@@ -16,7 +16,7 @@ import { createListing, uploadTestPhotos } from '../../support/listings';
 import { createClient, createMember, expireRecentSignIn, type Member } from '../../support/members';
 import { generatePhoneNumber } from '../../support/oneTimeCodes';
 import { createTrade, getOrder } from '../../support/orders';
-import { confirmBatch, runBatch } from '../../support/payoutBatches';
+import { confirmBatch, createDuePayout, failPayout, runBatch } from '../../support/payoutBatches';
 import {
   createFundedSeller,
   requestPayout,
@@ -192,6 +192,28 @@ describe('deletion', () => {
     await deleteAccount(member);
 
     expect(await staff.call(listingRoutes.getListing, { params })).toMatchObject({ likeCount: 0 });
+  });
+
+  test('stops notifications about past orders', async () => {
+    const { buyer, seller, order } = await createTrade(server, 'completed');
+    await deleteAccount(buyer);
+
+    await seller.call(orderRoutes.rateOrder, { params: { id: order.id }, body: { value: 'good' } });
+
+    expect(await findTablesContaining(server, buyer.id)).not.toContain('notifications');
+  });
+
+  test('shows staff a transfer that the bank returns afterwards', async () => {
+    const { seller, payout } = await createDuePayout(server);
+    await confirmBatch(staff, await runBatch(staff));
+    await deleteAccount(seller);
+
+    await failPayout(staff, payout);
+
+    expect(await staff.call(payoutBatchRoutes.getReconciliation)).toMatchObject({
+      difference: 0,
+      deletedMemberBalances: [{ userId: seller.id, balance: 10_800 }],
+    });
   });
 
   test('ends every session', async () => {

@@ -144,3 +144,12 @@ describe('the share page', () => {
     expect((await fetchSharePage('123')).status).toBe(404);
   });
 });
+
+test("a suspended staff member cannot read a member's draft", async () => {
+  const suspendedStaff = await createMember(server, { isStaff: true, suspended: true });
+  const { id } = await createListing(viewer, { status: 'draft' });
+
+  const request = suspendedStaff.call(listingRoutes.getListing, { params: { id } });
+
+  await expect(request).rejects.toMatchObject({ code: 'listing_not_found' });
+});

@@ -203,7 +203,7 @@ describe('a dispute', () => {
       body: { reason: 'Mine' },
     });
 
-    expect(await getOutcomeCode(decision)).toBe('staff_own_order');
+    expect(await getOutcomeCode(decision)).toBe('staff_conflict_of_interest');
   });
 });
 

@@ -18,6 +18,7 @@ import {
 } from '../../support/orderChecks';
 import { createTrade, getOrder, type Trade } from '../../support/orders';
 import { BANK_ACCOUNT } from '../../support/proceeds';
+import { listStaffActions } from '../../support/staffLog';
 import { startSuiteServer } from '../../support/startSuiteServer';
 
 const server = await startSuiteServer();
@@ -55,6 +56,14 @@ async function getStatus({ buyer, order }: Trade): Promise<string> {
 async function getRefunds({ buyer, order }: Trade): Promise<Refund[]> {
   await server.context.jobQueue.drainJobs();
   return (await getOrder(buyer, order)).refunds;
+}
+
+async function settleRefund(trade: Trade): Promise<void> {
+  const [refund] = await getRefunds(trade);
+  await staff.call(staffOrderRoutes.settleRefund, {
+    params: { id: String(refund?.id) },
+    body: { reason: 'Sent by registered cash mail' },
+  });
 }
 
 async function setRefundAccount({ buyer, order }: Trade): Promise<void> {
@@ -323,6 +332,25 @@ describe('a refund', () => {
     await advanceClock(server, DAY_MS);
 
     expect(await getRefunds(trade)).toMatchObject([{ status: 'done' }]);
+  });
+
+  test('of cash without a bank account is done once staff record a manual refund', async () => {
+    const trade = await createCancelledTrade('konbini');
+
+    await settleRefund(trade);
+
+    expect(await getRefunds(trade)).toMatchObject([{ status: 'done', needsBankAccount: false }]);
+    expect(await listStaffActions(server, trade.order.id)).toMatchObject([
+      { action: 'cancel_order' },
+      { action: 'settle_refund' },
+    ]);
+  });
+
+  test('of cash that the processor is transferring cannot be recorded as manual', async () => {
+    const trade = await createCancelledTrade('konbini');
+    await setRefundAccount(trade);
+
+    expect(await getOutcomeCode(settleRefund(trade))).toBe('refund_not_settleable');
   });
 
   test('repeated with a new key against a restarted processor returns the money once', async () => {

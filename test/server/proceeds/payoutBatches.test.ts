@@ -1,9 +1,11 @@
 import { notificationRoutes } from '@gareichi/core/api/notificationRoutes';
 import { payoutBatchRoutes } from '@gareichi/core/api/payoutBatchRoutes';
+import { staffRoutes } from '@gareichi/core/api/staffRoutes';
 import { staffActions } from '@gareichi/server/staff/tables';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createMember, updateUserRow } from '../../support/members';
+import { readOutbox } from '../../support/oneTimeCodes';
 import {
   confirmBatch,
   createDuePayout,
@@ -258,6 +260,7 @@ describe('results', () => {
     expect(items.map(notification => notification.body)).toEqual([
       expect.stringMatching(/holder name did not match.*¥10,800, including the fee/),
       'We sent ¥10,584 to your bank account on Wed, Jun 9, 2027.',
+      expect.stringContaining('You requested a payout of ¥10,800'),
     ]);
     expect(await getBalance(seller)).toBe(10_800);
   });
@@ -291,4 +294,29 @@ describe('results', () => {
       { action: 'confirm_batch', staffId: staff.id },
     ]);
   });
+});
+
+test('a second suspension holds a payout that was released during the first', async () => {
+  const { seller, payout } = await createDuePayout(server);
+  const decision = { params: { id: seller.id }, body: { reason: 'Identity check' } };
+  await staff.call(staffRoutes.suspendMember, decision);
+  await changeHold('releasePayout', payout.id);
+  await staff.call(staffRoutes.reinstateMember, decision);
+
+  await staff.call(staffRoutes.suspendMember, decision);
+
+  expect(await getLatestPayout(seller)).toMatchObject({ isHeld: true });
+});
+
+test('the member gets mail when a payout is requested and when it is paid', async () => {
+  const { seller } = await createDuePayout(server);
+
+  await confirmBatch(staff, await runBatch(staff));
+
+  expect((await readOutbox(server, seller.email)).map(mail => mail.text)).toEqual(
+    expect.arrayContaining([
+      expect.stringContaining('You requested a payout of ¥10,800'),
+      expect.stringContaining('We sent ¥10,584'),
+    ]),
+  );
 });

@@ -46,6 +46,7 @@ describe('consistent tables', async () => {
       feesEarned: 1924,
       fees: { salesFees: 1300, paymentFees: 108, payoutFees: 432, forfeits: 84 },
       difference: 0,
+      deletedMemberBalances: [],
       discrepancies: [],
     });
   });

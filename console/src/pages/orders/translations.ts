@@ -79,6 +79,10 @@ export const ordersTranslations = defineTranslations({
       retry: '返金を再実行',
       retryDescription: '決済代行会社に{{amount}}の返金をもう一度依頼します。',
       retried: '返金を再実行しました',
+      settle: '手動返金を記録',
+      settleDescription:
+        '決済代行会社を通さずに{{amount}}を返金済みとして記録します。送金は行われず、この操作は取り消せません。',
+      settled: '返金済みとして記録しました',
     },
   },
   en: {
@@ -159,6 +163,10 @@ export const ordersTranslations = defineTranslations({
       retry: 'Retry refund',
       retryDescription: 'The payment processor is asked again to refund {{amount}}.',
       retried: 'Refund submitted again',
+      settle: 'Record manual refund',
+      settleDescription:
+        'This records that {{amount}} was returned without the payment processor. It sends no money and cannot be undone.',
+      settled: 'Recorded as refunded',
     },
   },
 });

@@ -1,7 +1,7 @@
 import { staffOrderRoutes, type StaffRefund } from '@gareichi/core/api/staffOrderRoutes';
 import { formatYen } from '@gareichi/core/money/formatYen';
 import { REFUND_REASON_LABELS, REFUND_STATUS_LABELS } from '@gareichi/core/orders/orderOptions';
-import { Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
 import { DateTime } from '../../components/DateTime';
@@ -49,18 +49,32 @@ export function useRefundColumns(): Column<StaffRefund>[] {
     {
       header: t('common:table.actions'),
       align: 'right',
-      render: ({ id, status, amount }) =>
-        status === 'failed' && (
-          <ReasonButton
-            size="xs"
-            label={t('refunds.retry')}
-            description={t('refunds.retryDescription', { amount: formatYen(amount) })}
-            successMessage={t('refunds.retried')}
-            onConfirm={reason =>
-              api.call(staffOrderRoutes.retryRefund, { params: { id }, body: { reason } })
-            }
-          />
-        ),
+      render: ({ id, status, amount, needsBankAccount }) => (
+        <Group gap="xs" justify="flex-end">
+          {status === 'failed' && (
+            <ReasonButton
+              size="xs"
+              label={t('refunds.retry')}
+              description={t('refunds.retryDescription', { amount: formatYen(amount) })}
+              successMessage={t('refunds.retried')}
+              onConfirm={reason =>
+                api.call(staffOrderRoutes.retryRefund, { params: { id }, body: { reason } })
+              }
+            />
+          )}
+          {needsBankAccount && (
+            <ReasonButton
+              size="xs"
+              label={t('refunds.settle')}
+              description={t('refunds.settleDescription', { amount: formatYen(amount) })}
+              successMessage={t('refunds.settled')}
+              onConfirm={reason =>
+                api.call(staffOrderRoutes.settleRefund, { params: { id }, body: { reason } })
+              }
+            />
+          )}
+        </Group>
+      ),
     },
   ];
 }

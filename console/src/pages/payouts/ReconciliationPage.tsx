@@ -107,6 +107,17 @@ function ReconciliationPanel({ books }: { books: Reconciliation }): ReactNode {
           rows={ALLOCATION_KEYS.map(key => ({ label: t(`books.${key}`), amount: books[key] }))}
         />
       </SimpleGrid>
+      {books.deletedMemberBalances.length > 0 && (
+        <DataTable
+          label={t('books.deletedMemberBalances')}
+          rows={books.deletedMemberBalances}
+          getRowKey={row => row.userId}
+          columns={[
+            { header: t('books.deletedMemberBalances'), render: row => row.userId },
+            { header: t('books.amount'), align: 'right', render: row => formatYen(row.balance) },
+          ]}
+        />
+      )}
     </>
   );
 }

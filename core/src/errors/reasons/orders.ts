@@ -68,10 +68,10 @@ export const orderReasons = {
     ja: '返金先口座の登録が必要な返金はありません',
     en: 'No refund is waiting for a bank account',
   },
-  staff_own_order: {
-    status: 403,
-    ja: '自分の取引は、ほかのスタッフが対応してください',
-    en: 'Another staff member must decide your own order',
+  refund_not_settleable: {
+    status: 409,
+    ja: '手動返金を記録できるのは、返金先口座の登録を待っている返金だけです',
+    en: 'Only a refund that is waiting for a bank account can be recorded as paid manually',
   },
   refund_not_failed: {
     status: 409,

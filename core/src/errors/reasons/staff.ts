@@ -1,6 +1,11 @@
 import type { ReasonTable } from '../reasonDefinition';
 
 export const staffReasons = {
+  staff_conflict_of_interest: {
+    status: 403,
+    ja: '自分が当事者の案件は、ほかのスタッフが対応してください',
+    en: 'Another staff member must handle a case that concerns you',
+  },
   cannot_suspend_self: {
     status: 409,
     ja: '自分のアカウントは利用停止にできません',

@@ -3,7 +3,7 @@ import { MAX_SAVED_SEARCH_COUNT } from '@gareichi/core/errors/reasons/search';
 import { RequestError } from '@gareichi/core/errors/requestError';
 import { hasCriteria } from '@gareichi/core/search/hasCriteria';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { users } from '../../accounts/tables';
+import { lockActiveUser } from '../../accounts/lockActiveUser';
 import { fetchPage } from '../../database/pagination';
 import { getOnlyRow } from '../../database/rows';
 import { implementRoute } from '../../http/implementRoute';
@@ -41,11 +41,7 @@ export const savedSearchHandlers = [
 
     return db.transaction(async tx => {
       // Serializes one member's saves, so that neither the limit nor a duplicate can be raced past.
-      await tx
-        .select({ id: users.id })
-        .from(users)
-        .where(eq(users.id, caller.id))
-        .for('no key update');
+      await lockActiveUser(tx, caller.id);
       const [existing] = await tx
         .update(savedSearches)
         .set({ notify })
