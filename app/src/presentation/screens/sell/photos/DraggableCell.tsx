@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -68,13 +68,17 @@ export function DraggableCell({
     };
   });
 
+  // The detector goes inside the translated view. On Android its touchable frame follows a child's
+  // layout only, so a child that is translated to another cell would receive no touches.
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View style={[styles.cell, { width: size, height: size }, animatedStyle]}>
-        {children}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View style={[styles.cell, { width: size, height: size }, animatedStyle]}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </GestureDetector>
+    </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({ cell: { position: 'absolute' } });
+const styles = StyleSheet.create({ cell: { position: 'absolute' }, content: { flex: 1 } });
