@@ -7,6 +7,7 @@ import { createMember, type Member } from '../../support/members';
 import type { TestServer } from '../../support/testServer';
 import { getActiveScreen } from '../support/appPage';
 import { expect, test } from '../support/fixtures';
+import { pauseRequests } from '../support/pauseRequests';
 
 async function createBuyer(server: TestServer): Promise<Member> {
   const buyer = await createMember(server);
@@ -161,4 +162,24 @@ test('buying is disabled while offline', async ({ server, openApp, context }) =>
   await context.setOffline(true);
 
   await expect(reviewButton).toBeDisabled();
+});
+
+test('an order that is created after the buyer has left opens above the tabs', async ({
+  server,
+  openApp,
+  activeScreen,
+}) => {
+  const listing = await createListing(await createMember(server));
+  const page = await openApp(getPurchasePath(listing), { member: await createBuyer(server) });
+  await page.getByRole('radio', { name: 'Convenience store/ATM' }).click();
+  await page.getByRole('radio', { name: 'Lawson' }).click();
+  const resumeRequests = await pauseRequests(page, `**${orderRoutes.createOrder.path}`);
+  await confirmPurchase(page);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await activeScreen.getByRole('button', { name: 'Back' }).click();
+
+  resumeRequests();
+  await activeScreen.getByRole('button', { name: 'Close' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

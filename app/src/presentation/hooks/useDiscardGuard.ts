@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from './useAppNavigation';
+import { useCloseScreen } from './useCloseScreen';
 import { useConfirm } from './useConfirm';
 
 /**
@@ -11,6 +12,7 @@ import { useConfirm } from './useConfirm';
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const isSavedRef = useRef(false);
 
@@ -36,6 +38,6 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
 
   return () => {
     isSavedRef.current = true;
-    navigation.goBack();
+    closeScreen();
   };
 }

@@ -2,27 +2,21 @@ import { NetworkError } from '@gareichi/core/client/apiError';
 import { useState, type ReactElement } from 'react';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { Screen } from '../../components/layout/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useResolveUrl } from '../../hooks/useResolveUrl';
 import { useServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../navigation/types';
 
-export function InAppBrowserScreen({
-  navigation,
-  route,
-}: StackScreenProps<'InAppBrowser'>): ReactElement {
+export function InAppBrowserScreen({ route }: StackScreenProps<'InAppBrowser'>): ReactElement {
   const { url, title, returnUrl } = route.params;
   const { ui } = useServices();
   const resolveUrl = useResolveUrl();
+  const closeScreen = useCloseScreen();
   const [loadError, setLoadError] = useState<NetworkError | null>(null);
 
   function closeAtReturnUrl(currentUrl: string): void {
-    // A web view reports one page several times, and only the first report may close the screen.
-    if (
-      returnUrl !== undefined &&
-      currentUrl.startsWith(resolveUrl(returnUrl)) &&
-      navigation.isFocused()
-    ) {
-      navigation.goBack();
+    if (returnUrl !== undefined && currentUrl.startsWith(resolveUrl(returnUrl))) {
+      closeScreen();
     }
   }
 

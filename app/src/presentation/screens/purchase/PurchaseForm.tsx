@@ -75,9 +75,13 @@ export function PurchaseForm({ listing, addresses, caps, buyer }: PurchaseFormPr
   const createOrder = useApiMutation(orderRoutes.createOrder, {
     invalidates: ROUTES_AFFECTED_BY_ORDERS,
     onSuccess(order) {
-      navigation.replace(order.paymentCode ? 'PaymentCode' : 'TransactionRoom', {
-        orderId: order.id,
-      });
+      const screenName = order.paymentCode ? 'PaymentCode' : 'TransactionRoom';
+      // `replace` acts on the top screen, which can be the tabs if the buyer left during the request.
+      if (navigation.isFocused()) {
+        navigation.replace(screenName, { orderId: order.id });
+      } else {
+        navigation.push(screenName, { orderId: order.id });
+      }
       openPaymentPage(order);
     },
     onError: error => setIsConfirming(isRetryableError(error)),

@@ -10,7 +10,7 @@ import { QueryFallback } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { useApiCache } from '../../hooks/useApiCache';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormErrorHandler } from '../../hooks/useFormErrorHandler';
 import { useMe } from '../../hooks/useMe';
 import { useApi } from '../../hooks/useServices';
@@ -91,7 +91,7 @@ function ConfirmationStep({ email, onBack }: { email: string; onBack: () => void
   const { t } = useTranslation('settings');
   const api = useApi();
   const cache = useApiCache();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const { runWithReauthentication, sheetProps } = useReauthentication();
 
@@ -99,7 +99,7 @@ function ConfirmationStep({ email, onBack }: { email: string; onBack: () => void
     const user = await api.call(profileRoutes.confirmEmail, { body: { email, code } });
     cache.setData(profileRoutes.getMe, {}, user);
     showToast({ message: t('email.saved') });
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -5,6 +5,7 @@ import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormErrorHandler } from '../../hooks/useFormErrorHandler';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
@@ -17,6 +18,7 @@ export function PasswordChangeScreen({
 }: StackScreenProps<'PasswordChange'>): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
   const showToast = useToast();
+  const closeScreen = useCloseScreen();
   const me = useMe().data;
   const form = useZodForm(profileRoutes.changePassword.body, {
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -24,7 +26,7 @@ export function PasswordChangeScreen({
   const changePassword = useApiMutation(profileRoutes.changePassword, {
     onSuccess() {
       showToast({ message: t('password.saved') });
-      navigation.goBack();
+      closeScreen();
     },
     onError: useFormErrorHandler(form, { wrong_password: 'currentPassword' }),
   });
