@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackOverride } from '../../hooks/useBackOverride';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles } from '../../theme/createStyles';
 import { Footer } from './Footer';
@@ -15,6 +16,7 @@ interface ScreenProps {
   title?: string;
   /** Defaults to `none` on a tab and to `back` elsewhere. */
   backButton?: BackButtonKind;
+  /** Replaces closing the screen, for the header's button and for Android's back button. */
   onBack?: () => void;
   headerRight?: ReactNode;
   /** Pinned above the body, below the standard header if there is one. */
@@ -54,6 +56,7 @@ export function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const topInset = extendsUnderStatusBar && !showsOfflineBanner ? 0 : insets.top;
   const bottomInset = isTab ? 0 : insets.bottom;
+  useBackOverride(onBack);
 
   return (
     <KeyboardAvoidingView

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
@@ -8,7 +7,6 @@ import { Button } from '../../components/common/Button';
 import { StatusDisc } from '../../components/feedback/StatusDisc';
 import { Screen } from '../../components/layout/Screen';
 import { Column } from '../../components/layout/Stack';
-import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 import { useCodeSubmission } from './useCodeSubmission';
@@ -43,7 +41,6 @@ export function CodeEntry({
   const { field, isPending, submit } = useCodeSubmission(onSubmit, {
     submitsWhenComplete: renderExtraField === undefined,
   });
-  useAndroidBackButton(useIsFocused(), onBack);
 
   return (
     <Screen

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Outcome } from '../../components/feedback/Outcome';
 import { Screen } from '../../components/layout/Screen';
-import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { PayoutDetailsCard } from './PayoutDetailsCard';
 
 interface PayoutReceiptProps {
@@ -15,7 +14,6 @@ interface PayoutReceiptProps {
 
 export function PayoutReceipt({ payout, onClose }: PayoutReceiptProps): ReactElement {
   const { t } = useTranslation('proceeds');
-  useAndroidBackButton(true, onClose);
   return (
     <Screen
       title={t('request.title')}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +8,6 @@ import { Button, type ButtonAction } from '../../components/common/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Column, Row } from '../../components/layout/Stack';
-import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftService } from '../../hooks/useDraftService';
 import { useToast } from '../../hooks/useToast';
@@ -60,7 +58,6 @@ export function StepScreen({
       void saveAndClose();
     }
   }
-  useAndroidBackButton(useIsFocused(), goBack);
 
   return (
     <Screen
