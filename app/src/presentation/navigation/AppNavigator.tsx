@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { SheetProvider } from '../components/layout/SheetProvider';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../theme/theme';
 import { createLinkingOptions } from './linking';
@@ -23,9 +23,9 @@ export function AppNavigator(): ReactElement {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootStack />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -1,10 +1,21 @@
-import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ConfirmContext, type ConfirmOptions } from '../../hooks/useConfirm';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { OverlayBackground } from '../layout/OverlayBackground';
+
+const animations = css.create({
+  fadeIn: {
+    animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
+    animationDuration: 150,
+  },
+});
 
 interface ConfirmRequest extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void;
@@ -13,23 +24,28 @@ interface ConfirmRequest extends ConfirmOptions {
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
-  const confirm = useCallback(async (options: ConfirmOptions) => {
+  const confirm = useCallback((options: ConfirmOptions) => {
     Keyboard.dismiss();
-    const isConfirmed = await new Promise<boolean>(onAnswer =>
-      setRequest({ ...options, onAnswer }),
-    );
-    setRequest(null);
-    return isConfirmed;
+    return new Promise<boolean>(onAnswer => setRequest({ ...options, onAnswer }));
   }, []);
+
+  // Declines a request that a newer one replaces. An answered request has already resolved.
+  useEffect(() => () => request?.onAnswer(false), [request]);
+
+  function answerRequest(isConfirmed: boolean): void {
+    request?.onAnswer(isConfirmed);
+    setRequest(null);
+  }
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
-      {request && <ConfirmDialog {...request} />}
+      <OverlayBackground isCovered={request !== null}>{children}</OverlayBackground>
+      {request && <ConfirmDialog {...request} onAnswer={answerRequest} />}
     </ConfirmContext>
   );
 }
 
+/** Not a `Modal`, which iOS refuses to present while a picker or another `Modal` is open. */
 function ConfirmDialog({
   title,
   message,
@@ -40,14 +56,16 @@ function ConfirmDialog({
 }: ConfirmRequest): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAndroidBackButton(true, () => onAnswer(false));
+  useAnnouncement(title);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+    <Animated.View
+      role="dialog"
+      aria-modal
       aria-label={title}
-      onRequestClose={() => onAnswer(false)}
+      onAccessibilityEscape={() => onAnswer(false)}
+      style={[StyleSheet.absoluteFill, animations.fadeIn]}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.content} bounces={false}>
         <View style={styles.dialog}>
@@ -73,7 +91,7 @@ function ConfirmDialog({
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Animated.View>
   );
 }
 

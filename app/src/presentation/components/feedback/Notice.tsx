@@ -5,12 +5,14 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { TONE_COLORS, type Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonAction } from '../common/Button';
 import { Icon } from '../common/Icon';
+import { joinLabels } from '../common/joinLabels';
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -32,9 +34,12 @@ export function Notice({ message, tone = 'info', title, icon, action }: NoticePr
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONE_COLORS[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? joinLabels(title, message) : undefined);
+
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} />

@@ -7,10 +7,10 @@ import type { z } from 'zod';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useLanguage } from '../../hooks/useLanguage';
 import { createStyles } from '../../theme/createStyles';
-import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../layout/Stack';
 import { BareTextInput } from './BareTextInput';
+import { FieldError } from './FieldError';
 
 interface ComposerProps {
   label: string;
@@ -46,11 +46,7 @@ export function Composer({
 
   return (
     <>
-      {error !== null && (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
+      {error !== null && <FieldError message={error} />}
       <Row gap="sm" align="flex-end">
         <View style={styles.box}>
           <BareTextInput

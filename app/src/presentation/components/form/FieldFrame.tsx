@@ -11,6 +11,7 @@ import { View, type ViewInstance } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { ScrollToViewContext } from '../layout/ScrollBody';
+import { FieldError } from './FieldError';
 
 export interface FieldHandle {
   /** Scrolls the field into view and focuses its input, if it has one. */
@@ -79,11 +80,7 @@ export function FieldFrame({
         )}
       </View>
       {children}
-      {error !== undefined && (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} />}
       {error === undefined && hint !== undefined && (
         <AppText variant="caption" color="muted">
           {hint}

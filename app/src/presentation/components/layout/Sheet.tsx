@@ -12,12 +12,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useServices } from '../../hooks/useServices';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { TextInputContext } from '../form/BareTextInput';
 import { Footer } from './Footer';
+import { OpenSheetContext } from './SheetProvider';
 
 const TALL_SNAP_POINTS = ['94%'];
 
@@ -42,11 +44,13 @@ export function Sheet({ isOpen, size = 'content', ...contentProps }: SheetProps)
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
+  const registerOpenSheet = useRequiredContext(OpenSheetContext, 'OpenSheetContext');
   const isVisible = useIsFocused() && isOpen;
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
   useAndroidBackButton(isVisible, onClose);
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible, registerOpenSheet]);
 
   useEffect(() => {
     if (isVisible) {
