@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
@@ -25,6 +26,7 @@ interface BareTextInputProps extends InputProps {
 
 /** A themed input without a box or a visible label, for search boxes and message composers. */
 export function BareTextInput({ label, style, ...inputProps }: BareTextInputProps): ReactElement {
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   return createElement(use(TextInputContext), {
@@ -32,6 +34,8 @@ export function BareTextInput({ label, style, ...inputProps }: BareTextInputProp
     placeholderTextColor: colors.muted,
     cursorColor: colors.action,
     keyboardAppearance: isDark ? 'dark' : 'light',
+    // iOS shows this button above a number pad, which has no return key.
+    inputAccessoryViewButtonLabel: t('actions.done'),
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     ...inputProps,
     style: [styles.input, style],

@@ -1,5 +1,7 @@
 import {
   use,
+  useCallback,
+  useEffect,
   useImperativeHandle,
   useRef,
   type ReactElement,
@@ -7,7 +9,7 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewInstance } from 'react-native';
+import { Keyboard, View, type ViewInstance } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { ScrollToViewContext } from '../layout/ScrollBody';
@@ -29,6 +31,7 @@ export interface FieldProps {
 
 interface FieldFrameProps extends FieldProps {
   counter?: { count: number; limit: number };
+  isFocused?: boolean;
   focusInput?: () => void;
   children: ReactNode;
 }
@@ -41,6 +44,7 @@ export function FieldFrame({
   isOptional = false,
   ref,
   counter,
+  isFocused = false,
   focusInput,
   children,
 }: FieldFrameProps): ReactElement {
@@ -49,14 +53,27 @@ export function FieldFrame({
   const frameRef = useRef<ViewInstance>(null);
   const scrollToView = use(ScrollToViewContext);
 
+  const scrollToField = useCallback(() => {
+    if (frameRef.current !== null) {
+      scrollToView?.(frameRef.current);
+    }
+  }, [scrollToView]);
+
   useImperativeHandle(ref, () => ({
     focus() {
       focusInput?.();
-      if (frameRef.current !== null) {
-        scrollToView?.(frameRef.current);
-      }
+      scrollToField();
     },
   }));
+
+  // The body shrinks for the keyboard only after the focus event, which can leave the field hidden.
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToField);
+    return () => subscription.remove();
+  }, [isFocused, scrollToField]);
 
   return (
     <View ref={frameRef} collapsable={false} style={styles.frame}>

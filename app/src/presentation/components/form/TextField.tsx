@@ -53,6 +53,7 @@ export function TextField({
       hint={hint}
       isOptional={isOptional}
       counter={counter}
+      isFocused={isFocused}
       focusInput={() => inputRef.current?.focus()}
     >
       <View
@@ -88,6 +89,12 @@ export function TextField({
 
 const useStyles = createStyles(({ spacing }) => ({
   input: { alignSelf: 'stretch' },
-  multilineInput: { minHeight: 128, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  // A phone's input grows with its text. The limit keeps the last line above the keyboard.
+  multilineInput: {
+    minHeight: 128,
+    maxHeight: 176,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
   accessory: { marginRight: -10 },
 }));

@@ -16,7 +16,10 @@ interface CodeFieldProps {
   error: string | undefined;
 }
 
-/** One invisible input lies over the boxes, so that pasting and SMS autofill work as usual. */
+/**
+ * One invisible input lies over the boxes, so that pasting and SMS autofill work as usual. It does
+ * not set `caretHidden`, because Android offers Paste only at a visible caret.
+ */
 export function CodeField({ code, onChange, error }: CodeFieldProps): ReactElement {
   const { t } = useTranslation('auth');
   const styles = useStyles();
@@ -62,7 +65,6 @@ export function CodeField({ code, onChange, error }: CodeFieldProps): ReactEleme
           keyboardType="number-pad"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

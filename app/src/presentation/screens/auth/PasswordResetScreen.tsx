@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/layout/Screen';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useFormErrorHandler } from '../../hooks/useFormErrorHandler';
 import { useApi } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -12,21 +11,23 @@ import { useZodForm } from '../../hooks/useZodForm';
 import type { StackScreenProps } from '../../navigation/types';
 import { CodeEntry } from './CodeEntry';
 import { EmailField, PasswordField } from './credentialFields';
+import { useCodeRequest } from './useCodeRequest';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
 const newPasswordFormSchema = authRoutes.resetPassword.body.pick({ newPassword: true });
 
 export function PasswordResetScreen({ route }: StackScreenProps<'PasswordReset'>): ReactElement {
   const { t } = useTranslation('auth');
+  const api = useApi();
   const [email, setEmail] = useState<string | null>(null);
   const form = useZodForm(authRoutes.sendPasswordResetCode.body, {
     defaultValues: { email: route.params?.email ?? '' },
   });
-  const sendCode = useApiMutation(authRoutes.sendPasswordResetCode, {
-    onSuccess: (_output, { body }) => setEmail(body.email),
+  const { requestCode, isPending } = useCodeRequest(form, {
+    sendCode: body => api.call(authRoutes.sendPasswordResetCode, { body }),
+    onSent: body => setEmail(body.email),
     onError: useFormErrorHandler(form),
   });
-  const submit = form.handleSubmit(body => sendCode.mutate({ body }));
 
   if (email !== null) {
     return <NewPasswordStep email={email} onBack={() => setEmail(null)} />;
@@ -34,13 +35,7 @@ export function PasswordResetScreen({ route }: StackScreenProps<'PasswordReset'>
   return (
     <Screen
       title={t('reset.title')}
-      footer={
-        <Button
-          label={t('code.send')}
-          isLoading={sendCode.isPending}
-          onPress={() => void submit()}
-        />
-      }
+      footer={<Button label={t('code.send')} isLoading={isPending} onPress={requestCode} />}
     >
       <AppText>{t('reset.explanation')}</AppText>
       <EmailField
@@ -48,7 +43,7 @@ export function PasswordResetScreen({ route }: StackScreenProps<'PasswordReset'>
         name="email"
         hint={t('reset.emailHint')}
         returnKeyType="send"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={requestCode}
       />
     </Screen>
   );

@@ -5,13 +5,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/form/formFields';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useFormErrorHandler } from '../../hooks/useFormErrorHandler';
 import { useApi } from '../../hooks/useServices';
 import { useZodForm } from '../../hooks/useZodForm';
 import { AuthLayout, type AuthHeading } from './AuthLayout';
 import { CodeEntry } from './CodeEntry';
 import { TermsNotice } from './TermsNotice';
+import { useCodeRequest } from './useCodeRequest';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
 /** Serves both Sign-in and Sign-up, because a number's first sign-in creates its account. */
@@ -21,11 +21,11 @@ export function PhoneSignIn({ heading }: { heading: AuthHeading }): ReactElement
   const completeSignIn = useCompleteSignIn();
   const [phone, setPhone] = useState<string | null>(null);
   const form = useZodForm(authRoutes.sendPhoneCode.body, { defaultValues: { phone: '' } });
-  const sendCode = useApiMutation(authRoutes.sendPhoneCode, {
-    onSuccess: (_output, { body }) => setPhone(body.phone),
+  const { requestCode, isPending } = useCodeRequest(form, {
+    sendCode: body => api.call(authRoutes.sendPhoneCode, { body }),
+    onSent: body => setPhone(body.phone),
     onError: useFormErrorHandler(form),
   });
-  const submit = form.handleSubmit(body => sendCode.mutate({ body }));
 
   if (phone !== null) {
     return (
@@ -43,13 +43,7 @@ export function PhoneSignIn({ heading }: { heading: AuthHeading }): ReactElement
   return (
     <AuthLayout
       heading={heading}
-      footer={
-        <Button
-          label={t('code.send')}
-          isLoading={sendCode.isPending}
-          onPress={() => void submit()}
-        />
-      }
+      footer={<Button label={t('code.send')} isLoading={isPending} onPress={requestCode} />}
     >
       <FormTextField
         control={form.control}
@@ -60,7 +54,7 @@ export function PhoneSignIn({ heading }: { heading: AuthHeading }): ReactElement
         icon={Smartphone}
         keyboardType="phone-pad"
         autoComplete="tel"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={requestCode}
       />
       <TermsNotice />
     </AuthLayout>

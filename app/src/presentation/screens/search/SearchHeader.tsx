@@ -15,6 +15,7 @@ import { typography } from '../../theme/typography';
 
 interface SearchHeaderProps {
   inputRef: RefObject<TextInputInstance | null>;
+  autoFocus: boolean;
   text: string;
   isEditing: boolean;
   hasFilters: boolean;
@@ -27,6 +28,7 @@ interface SearchHeaderProps {
 
 export function SearchHeader({
   inputRef,
+  autoFocus,
   text,
   isEditing,
   hasFilters,
@@ -60,6 +62,7 @@ export function SearchHeader({
         {!onBack && <Icon icon={Search} color="label" />}
         <BareTextInput
           ref={inputRef}
+          autoFocus={autoFocus}
           role="searchbox"
           label={t('placeholder')}
           placeholder={t('placeholder')}

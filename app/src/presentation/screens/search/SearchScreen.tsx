@@ -30,6 +30,7 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
   // `null` while the search box is not being edited.
   const [editedText, setEditedText] = useState<string | null>(null);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
   const { query, pendingSavedSearch } = useSearchQuery(route.params);
   const hasFilters = useActiveFilters(query ?? {}).length > 0;
   const isEditing = editedText !== null;
@@ -50,7 +51,7 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
       }
       navigation.setParams({ initialAction: undefined });
       if (initialAction === 'focusInput') {
-        inputRef.current?.focus();
+        setFocusRequestCount(count => count + 1);
       } else {
         setIsFilterSheetOpen(true);
       }
@@ -118,6 +119,9 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
 
   const header = (
     <SearchHeader
+      // `focus()` is lost while the tab's views are not yet in the window, whereas `autoFocus` waits.
+      key={focusRequestCount}
+      autoFocus={focusRequestCount > 0}
       inputRef={inputRef}
       text={text}
       isEditing={isEditing}

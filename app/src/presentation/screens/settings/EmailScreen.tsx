@@ -9,7 +9,6 @@ import { Notice } from '../../components/feedback/Notice';
 import { QueryFallback } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { useApiCache } from '../../hooks/useApiCache';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormErrorHandler } from '../../hooks/useFormErrorHandler';
 import { useMe } from '../../hooks/useMe';
@@ -20,6 +19,7 @@ import type { StackScreenProps } from '../../navigation/types';
 import { CodeEntry } from '../auth/CodeEntry';
 import { EmailField } from '../auth/credentialFields';
 import { ReauthenticationSheet } from '../auth/ReauthenticationSheet';
+import { useCodeRequest } from '../auth/useCodeRequest';
 import { useReauthentication } from '../auth/useReauthentication';
 
 /** Confirms, corrects, adds or changes the member's email. Each ends with a mailed code. */
@@ -44,16 +44,17 @@ interface EmailFormProps {
 
 function EmailForm({ me, initialCodeSentTo }: EmailFormProps): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
+  const api = useApi();
   const [codeSentTo, setCodeSentTo] = useState(initialCodeSentTo);
   const currentEmail = me.email ?? '';
   const form = useZodForm(authRoutes.sendEmailCode.body, {
     defaultValues: { email: me.isEmailVerified ? '' : currentEmail },
   });
-  const sendCode = useApiMutation(authRoutes.sendEmailCode, {
-    onSuccess: (_output, { body }) => setCodeSentTo(body.email),
+  const { requestCode, isPending } = useCodeRequest(form, {
+    sendCode: body => api.call(authRoutes.sendEmailCode, { body }),
+    onSent: body => setCodeSentTo(body.email),
     onError: useFormErrorHandler(form, { email_taken: 'email' }),
   });
-  const submit = form.handleSubmit(body => sendCode.mutate({ body }));
 
   if (codeSentTo !== undefined) {
     return <ConfirmationStep email={codeSentTo} onBack={() => setCodeSentTo(undefined)} />;
@@ -61,13 +62,7 @@ function EmailForm({ me, initialCodeSentTo }: EmailFormProps): ReactElement {
   return (
     <Screen
       title={t('email.title')}
-      footer={
-        <Button
-          label={t('auth:code.send')}
-          isLoading={sendCode.isPending}
-          onPress={() => void submit()}
-        />
-      }
+      footer={<Button label={t('auth:code.send')} isLoading={isPending} onPress={requestCode} />}
     >
       {me.isEmailVerified ? (
         <Notice tone="success" title={t('email.confirmed')} message={currentEmail} />
@@ -81,7 +76,7 @@ function EmailForm({ me, initialCodeSentTo }: EmailFormProps): ReactElement {
         name="email"
         label={me.isEmailVerified ? t('email.newAddress') : undefined}
         returnKeyType="send"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={requestCode}
       />
     </Screen>
   );
