@@ -5,7 +5,7 @@ import {
   recentSearchAdded,
   recentSearchesSlice,
 } from '../../../app/src/presentation/redux/recentSearchesSlice';
-import { signedOut } from '../../../app/src/presentation/redux/sessionSlice';
+import { sessionExpired, signedOut } from '../../../app/src/presentation/redux/sessionSlice';
 
 describe('the filter form', () => {
   const emptyValues = toFilterValues({});
@@ -42,5 +42,9 @@ describe('recent searches', () => {
 
   test('are erased on sign-out', () => {
     expect(reducer(['Z1'], signedOut())).toEqual([]);
+  });
+
+  test('are erased when the server ends the session', () => {
+    expect(reducer(['Z1'], sessionExpired())).toEqual([]);
   });
 });

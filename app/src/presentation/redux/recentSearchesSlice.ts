@@ -1,6 +1,6 @@
 import { foldText } from '@gareichi/core/text/foldText';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedOut } from './sessionSlice';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { sessionExpired, signedOut } from './sessionSlice';
 
 export const MAX_RECENT_SEARCH_COUNT = 8;
 
@@ -20,7 +20,7 @@ export const recentSearchesSlice = createSlice({
       state.filter(keywords => keywords !== action.payload),
   },
   extraReducers(builder) {
-    builder.addCase(signedOut, () => initialState);
+    builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState);
   },
   selectors: { selectRecentSearches: recentSearches => recentSearches },
 });
