@@ -20,6 +20,11 @@ export const DELETION_BLOCKER_TEXTS = {
     ja: '振込の手続き中です。入金の完了後に退会できます',
     en: 'A payout is on its way. It must reach your bank first',
   },
+  // Deletion erases the name under which the staff log shows the member's actions.
+  staff_role: {
+    ja: 'スタッフ権限があるため退会できません。先に権限の解除を依頼してください',
+    en: 'You have the staff role. Ask the operator to revoke it first',
+  },
 };
 export const DELETION_BLOCKERS = getOptionIds(DELETION_BLOCKER_TEXTS);
 export type DeletionBlocker = (typeof DELETION_BLOCKERS)[number];
@@ -34,12 +39,14 @@ export function getDeletionStatus(account: {
   unsettledRefundCount: number;
   unsettledPayoutCount: number;
   balance: number;
+  isStaff: boolean;
 }): DeletionStatus {
   const isBlockedBy: Record<DeletionBlocker, boolean> = {
     open_orders: account.openOrderCount > 0,
     unsettled_refunds: account.unsettledRefundCount > 0,
     withdrawable_balance: account.balance >= MIN_PAYOUT_AMOUNT,
     unsettled_payouts: account.unsettledPayoutCount > 0,
+    staff_role: account.isStaff,
   };
   const blockers = DELETION_BLOCKERS.filter(blocker => isBlockedBy[blocker]);
   return { blockers, balance: account.balance };

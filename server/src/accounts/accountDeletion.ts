@@ -35,7 +35,6 @@ const ERASED_USER = {
   nickname: '退会済み / Deleted',
   avatarMediaId: null,
   traderStatus: 'none',
-  isStaff: false,
 } as const;
 
 export const deleteMemberMediaJob: JobDefinition<{ userId: string }> = {
@@ -45,10 +44,10 @@ export const deleteMemberMediaJob: JobDefinition<{ userId: string }> = {
 
 /** Blocks every new row that refers to the member until `tx` ends, and reads what is unsettled. */
 async function lockDeletionStatus(tx: Transaction, userId: string): Promise<DeletionStatus> {
-  await lockActiveUser(tx, userId, 'update');
+  const { isStaff } = await lockActiveUser(tx, userId, 'update');
   // Orders are counted first, because an order that ends meanwhile adds a refund or a balance.
   const orderCounts = await countUnsettledOrders(tx, userId);
-  return getDeletionStatus({ ...orderCounts, ...(await lockProceeds(tx, userId)) });
+  return getDeletionStatus({ ...orderCounts, ...(await lockProceeds(tx, userId)), isStaff });
 }
 
 async function erasePersonalData(

@@ -1,9 +1,10 @@
 import { blockRoutes } from '@gareichi/core/api/blockRoutes';
 import { RequestError } from '@gareichi/core/errors/requestError';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { fetchPage, mapPage } from '../database/pagination';
 import { implementRoute } from '../http/implementRoute';
 import { matchBlock } from './blocks';
+import { getExistingUser } from './getExistingUser';
 import { blocks, users } from './tables';
 import { publicUserColumns, toPublicUser } from './userMappers';
 
@@ -23,12 +24,10 @@ export const blockHandlers = [
     if (params.id === caller.id) {
       throw new RequestError('cannot_block_self');
     }
-    if ((await db.$count(users, and(eq(users.id, params.id), isNull(users.deletedAt)))) === 0) {
-      throw new RequestError('not_found');
-    }
+    const blockedUser = await getExistingUser(db, params.id);
     await db
       .insert(blocks)
-      .values({ blockerId: caller.id, blockedId: params.id })
+      .values({ blockerId: caller.id, blockedId: blockedUser.id })
       .onConflictDoNothing();
     return {};
   }),

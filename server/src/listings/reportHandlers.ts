@@ -3,6 +3,7 @@ import { HOUR_MS } from '@gareichi/core/calendar/durations';
 import { RequestError } from '@gareichi/core/errors/requestError';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { getExistingUser } from '../accounts/getExistingUser';
 import { users } from '../accounts/tables';
 import type { QueryRunner } from '../database/connection';
 import { fetchPage, mapPage } from '../database/pagination';
@@ -33,11 +34,10 @@ async function resolveTarget(
       const { userId, listingId, body } = await getComment(db, targetId);
       return { reportedMemberId: userId, listingId, commentBody: body };
     }
-    case 'member':
-      if ((await db.$count(users, eq(users.id, targetId))) === 0) {
-        throw new RequestError('not_found');
-      }
-      return { reportedMemberId: targetId, listingId: null, commentBody: null };
+    case 'member': {
+      const member = await getExistingUser(db, targetId);
+      return { reportedMemberId: member.id, listingId: null, commentBody: null };
+    }
   }
 }
 

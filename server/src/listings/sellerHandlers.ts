@@ -1,10 +1,10 @@
 import type { ListingSummary } from '@gareichi/core/api/listingRoutes';
 import type { Page, PageQuery } from '@gareichi/core/api/pagination';
 import { type OwnListingFilter, sellerRoutes } from '@gareichi/core/api/sellerRoutes';
-import { RequestError } from '@gareichi/core/errors/requestError';
 import type { ListingStatus } from '@gareichi/core/listings/listingOptions';
-import { and, eq, inArray, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import { matchBlock } from '../accounts/blocks';
+import { getExistingUser } from '../accounts/getExistingUser';
 import { blocks, users } from '../accounts/tables';
 import { toPublicUser } from '../accounts/userMappers';
 import type { ServerContext } from '../context';
@@ -37,13 +37,7 @@ async function listListings(
 
 export const sellerHandlers = [
   implementRoute(sellerRoutes.getSeller, async ({ caller, params }, { db, config }) => {
-    const [seller] = await db
-      .select()
-      .from(users)
-      .where(and(eq(users.id, params.id), isNull(users.deletedAt)));
-    if (!seller) {
-      throw new RequestError('not_found');
-    }
+    const seller = await getExistingUser(db, params.id);
     const isOnSale = and(eq(listings.sellerId, seller.id), eq(listings.status, 'on_sale'));
     return {
       ...toPublicUser(config, seller),

@@ -3,10 +3,8 @@ import type { PageQuery } from '@gareichi/core/api/pagination';
 import { staffOrderRoutes } from '@gareichi/core/api/staffOrderRoutes';
 import { MINUTE_MS } from '@gareichi/core/calendar/durations';
 import { RequestError } from '@gareichi/core/errors/requestError';
-import { OPEN_ORDER_STATUSES } from '@gareichi/core/orders/orderOptions';
 import { requireTransition } from '@gareichi/core/orders/orderProgress';
 import { eq } from 'drizzle-orm';
-import { isBlockedBetween } from '../accounts/blocks';
 import { lockActiveUser } from '../accounts/lockActiveUser';
 import type { Database } from '../database/connection';
 import { fetchPage } from '../database/pagination';
@@ -15,7 +13,7 @@ import { claimIdempotencyKey } from '../http/idempotency';
 import { implementRoute } from '../http/implementRoute';
 import { enforceRateLimit, type RateLimit } from '../http/rateLimit';
 import { notifyOrderEvent } from './orderNotifications';
-import { readOwnOrder } from './readOrder';
+import { isMessagingClosed, readOwnOrder } from './readOrder';
 import { messages } from './tables';
 
 const MESSAGE_LIMIT: RateLimit = { name: 'order-message', maxCount: 60, windowMs: MINUTE_MS };
@@ -42,13 +40,10 @@ export const messageHandlers = [
     orderRoutes.sendMessage,
     async ({ caller, params, body, idempotencyKey }, context) => {
       const { db, clock } = context;
-      const { order, role, buyer, seller } = await readOwnOrder(db, params.id, caller.id);
+      const ownOrder = await readOwnOrder(db, params.id, caller.id);
+      const { order, role } = ownOrder;
       requireTransition(order, role, 'message', clock.now());
-      // A block takes effect once the order has ended, because until then the two have to cooperate.
-      const isBlocked =
-        !OPEN_ORDER_STATUSES.includes(order.status) &&
-        (await isBlockedBetween(db, buyer.id, seller.id));
-      if (isBlocked || buyer.deletedAt || seller.deletedAt) {
+      if (await isMessagingClosed(db, ownOrder)) {
         throw new RequestError('messages_closed');
       }
       await enforceRateLimit(db, MESSAGE_LIMIT, caller.id);

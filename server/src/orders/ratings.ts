@@ -1,6 +1,7 @@
 import { ratingRoutes } from '@gareichi/core/api/ratingRoutes';
 import type { RatingInput } from '@gareichi/core/orders/orderInput';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { getExistingUser } from '../accounts/getExistingUser';
 import { users } from '../accounts/tables';
 import { publicUserColumns, toPublicUser } from '../accounts/userMappers';
 import type { ServerContext } from '../context';
@@ -26,6 +27,7 @@ export async function recordRating(
 export const listRatingsHandler = implementRoute(
   ratingRoutes.listRatings,
   async ({ params, query }, { db, config }) => {
+    const ratee = await getExistingUser(db, params.id);
     const page = await fetchPage(
       db
         .select({
@@ -36,7 +38,7 @@ export const listRatingsHandler = implementRoute(
         .from(ratings)
         .innerJoin(users, eq(users.id, ratings.raterId))
         .innerJoin(orders, eq(orders.id, ratings.orderId)),
-      { where: eq(ratings.rateeId, params.id), sequenceColumn: ratings.sequence, page: query },
+      { where: eq(ratings.rateeId, ratee.id), sequenceColumn: ratings.sequence, page: query },
     );
     return mapPage(page, row => ({
       ...row,

@@ -2,12 +2,17 @@ import type { orderSchema, orderSummarySchema } from '@gareichi/core/api/orderSc
 import type { Page, PageQuery } from '@gareichi/core/api/pagination';
 import type { staffOrderSchema } from '@gareichi/core/api/staffOrderRoutes';
 import { RequestError } from '@gareichi/core/errors/requestError';
-import type { OrderActor, OrderRole } from '@gareichi/core/orders/orderOptions';
+import {
+  OPEN_ORDER_STATUSES,
+  type OrderActor,
+  type OrderRole,
+} from '@gareichi/core/orders/orderOptions';
 import { getOrderProgress } from '@gareichi/core/orders/orderProgress';
 import type { OrderAction } from '@gareichi/core/orders/orderTransitions';
 import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
+import { isBlockedBetween } from '../accounts/blocks';
 import { type UserRow, users } from '../accounts/tables';
 import { toPublicUser } from '../accounts/userMappers';
 import type { ServerContext } from '../context';
@@ -61,6 +66,31 @@ export async function readOwnOrder(
   return { ...row, role: getOrderRole(row.order, userId) };
 }
 
+export async function isMessagingClosed(
+  db: Database,
+  { order, buyer, seller }: OrderWithParties,
+): Promise<boolean> {
+  if (buyer.deletedAt || seller.deletedAt) {
+    return true;
+  }
+  // A block takes effect once the order has ended, because until then the two have to cooperate.
+  return (
+    !OPEN_ORDER_STATUSES.includes(order.status) && (await isBlockedBetween(db, buyer.id, seller.id))
+  );
+}
+
+/** Lists the actions that the parties' accounts rule out, whatever the order's state. */
+async function listDeniedActions(
+  db: Database,
+  row: OrderWithParties,
+  viewer: Pick<UserRow, 'suspended'>,
+): Promise<OrderAction[]> {
+  if (viewer.suspended) {
+    return ACTIONS_DENIED_WHILE_SUSPENDED;
+  }
+  return (await isMessagingClosed(db, row)) ? ['message'] : [];
+}
+
 function toOrderSummary(
   { config, clock }: ServerContext,
   { order, buyer, seller }: OrderWithParties,
@@ -111,13 +141,12 @@ export async function readOrder(
   const summary = toOrderSummary(context, row, role);
   const isPayer = role === 'buyer' && order.status === 'awaiting_payment';
   const openAttempt = isPayer ? await findOpenAttempt(db, orderId) : undefined;
+  const deniedActions = await listDeniedActions(db, row, viewer);
   return {
     ...summary,
     ...openAttempt?.instructions,
     role,
-    actions: summary.actions.filter(
-      action => !(viewer.suspended && ACTIONS_DENIED_WHILE_SUSPENDED.includes(action)),
-    ),
+    actions: summary.actions.filter(action => !deniedActions.includes(action)),
     payAt: order.payAt,
     payDeadline: order.payDeadline,
     wasPaymentRefused: role === 'buyer' && order.wasPaymentRefused,

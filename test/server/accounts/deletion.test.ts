@@ -6,6 +6,7 @@ import { listingRoutes } from '@gareichi/core/api/listingRoutes';
 import { orderRoutes } from '@gareichi/core/api/orderRoutes';
 import { payoutBatchRoutes } from '@gareichi/core/api/payoutBatchRoutes';
 import { profileRoutes } from '@gareichi/core/api/profileRoutes';
+import { ratingRoutes } from '@gareichi/core/api/ratingRoutes';
 import { reportRoutes } from '@gareichi/core/api/reportRoutes';
 import { searchRoutes } from '@gareichi/core/api/searchRoutes';
 import type { ApiClient } from '@gareichi/core/client/apiClient';
@@ -123,6 +124,12 @@ describe('deletion waits for', () => {
     await expect(deleteAccount(seller)).rejects.toMatchObject({ code: 'forfeit_unconfirmed' });
   });
 
+  test('revocation of the staff role', async () => {
+    await expect(deleteAccount(staff)).rejects.toMatchObject({
+      body: { blockers: ['staff_role'] },
+    });
+  });
+
   test('a recent sign-in', async () => {
     const member = await createMember(server);
     await expireRecentSignIn(server, member.id);
@@ -214,6 +221,24 @@ describe('deletion', () => {
       difference: 0,
       deletedMemberBalances: [{ userId: seller.id, balance: 10_800 }],
     });
+  });
+
+  test('hides the ratings that the member received', async () => {
+    const { buyer, seller, order } = await createTrade(server, 'completed');
+    await seller.call(orderRoutes.rateOrder, { params: { id: order.id }, body: { value: 'good' } });
+
+    await deleteAccount(buyer);
+
+    const request = seller.call(ratingRoutes.listRatings, { params: { id: buyer.id } });
+    await expect(request).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test("removes the message action from the other party's order", async () => {
+    const { buyer, seller, order } = await createTrade(server, 'completed');
+
+    await deleteAccount(buyer);
+
+    expect((await getOrder(seller, order)).actions).toEqual(['rate']);
   });
 
   test('ends every session', async () => {

@@ -21,6 +21,7 @@ function readDeletionStatus({ orders }: MemoryState, user: MemoryUser): Deletion
   const refunds = orders.filter(order => order.buyer === user).flatMap(order => order.refunds);
   const payouts = user.ledger.flatMap(entry => (entry.kind === 'payout' ? entry.payout : []));
   return getDeletionStatus({
+    isStaff: false,
     openOrderCount: ownOrders.filter(order => OPEN_ORDER_STATUSES.includes(order.status)).length,
     unsettledRefundCount: refunds.filter(refund => refund.status !== 'done').length,
     unsettledPayoutCount: payouts.filter(payout =>

@@ -104,7 +104,7 @@ function assertPurchasable(listing: MemoryListing, buyer: MemoryUser, input: Ord
   if (buyer.blockedUsers.has(listing.seller) || listing.seller.blockedUsers.has(buyer)) {
     throw new RequestError('purchase_blocked');
   }
-  if (input.expectedPrice !== undefined && input.expectedPrice !== listing.price) {
+  if (typeof input.expectedPrice === 'number' && input.expectedPrice !== listing.price) {
     throw new RequestError('price_changed', { details: { price: listing.price } });
   }
 }

@@ -130,6 +130,10 @@ function BlockerNotice({ blocker }: { blocker: DeletionBlocker }): ReactElement 
     : { label: t('deletion.openProceeds'), onPress: () => navigation.navigate('Proceeds') };
 
   return (
-    <Notice tone="warning" message={DELETION_BLOCKER_TEXTS[blocker][language]} action={action} />
+    <Notice
+      tone="warning"
+      message={DELETION_BLOCKER_TEXTS[blocker][language]}
+      action={blocker === 'staff_role' ? undefined : action}
+    />
   );
 }
