@@ -121,6 +121,12 @@ const TARGET_FACTORIES: Record<string, TargetFactory> = {
     return payout;
   },
   '/staff/payout': async ({ server }) => (await createDuePayout(server)).payout,
+  '/staff/refunds/{id}/settle': async market => {
+    const order = await cancelCashOrder(market);
+    return getOnlyRow(
+      await market.server.context.db.select().from(refunds).where(eq(refunds.orderId, order.id)),
+    );
+  },
   '/staff/refunds/{id}': async market => {
     const order = await cancelCashOrder(market);
     return getOnlyRow(
