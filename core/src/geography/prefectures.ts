@@ -59,3 +59,7 @@ export const PREFECTURES = getOptionIds(ENGLISH_NAMES);
 export function getPrefectureLabel(prefecture: Prefecture, language: Language): string {
   return language === 'ja' ? prefecture : ENGLISH_NAMES[prefecture];
 }
+
+export function getPrefectureOptions(language: Language): { value: Prefecture; label: string }[] {
+  return PREFECTURES.map(value => ({ value, label: getPrefectureLabel(value, language) }));
+}

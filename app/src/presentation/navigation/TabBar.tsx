@@ -14,8 +14,7 @@ import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { SpringPressable } from '../components/common/SpringPressable';
 import { useApiQuery } from '../hooks/useApiQuery';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useRequireSignIn } from '../hooks/useRequireSignIn';
+import { useOpenSell } from '../hooks/useOpenSell';
 import { createStyles } from '../theme/createStyles';
 import type { TabParamList } from './types';
 
@@ -30,8 +29,7 @@ interface TabState {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const stackNavigation = useAppNavigation();
-  const requireSignIn = useRequireSignIn();
+  const openSell = useOpenSell();
   const unreadQuery = useApiQuery(
     notificationRoutes.getUnreadCount,
     {},
@@ -57,10 +55,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         }
       },
     };
-  }
-
-  function openSell(): void {
-    requireSignIn(() => stackNavigation.navigate('Sell'), { resumesAfterSignIn: true });
   }
 
   return (

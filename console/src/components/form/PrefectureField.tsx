@@ -1,4 +1,4 @@
-import { getPrefectureLabel, PREFECTURES } from '@gareichi/core/geography/prefectures';
+import { getPrefectureOptions } from '@gareichi/core/geography/prefectures';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -8,6 +8,6 @@ export function PrefectureField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ): ReactNode {
   const language = useLanguage();
-  const options = PREFECTURES.map(value => ({ value, label: getPrefectureLabel(value, language) }));
+  const options = getPrefectureOptions(language);
   return <SelectField {...props} options={options} />;
 }

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { joinLabels } from './joinLabels';
+import { RowLabel } from './RowLabel';
 import { SpringPressable } from './SpringPressable';
 
 interface MenuRowProps {
@@ -35,14 +35,7 @@ export function MenuRow({
       style={styles.row}
     >
       {icon && <Icon icon={icon} color={isDanger ? 'danger' : 'label'} />}
-      <View style={styles.texts}>
-        <AppText color={isDanger ? 'danger' : 'text'}>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="muted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowLabel label={label} description={description} color={isDanger ? 'danger' : 'text'} />
       {value !== undefined && (
         <AppText color="muted" numberOfLines={1} style={styles.value}>
           {value}
@@ -61,6 +54,5 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
     minHeight: sizes.field,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
   value: { maxWidth: '45%' },
 }));

@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { joinLabels } from '../common/joinLabels';
+import { RowLabel } from '../common/RowLabel';
 import { SpringPressable } from '../common/SpringPressable';
 import { useFieldStyles } from './fieldStyles';
 
@@ -44,16 +44,7 @@ export function OptionCard({
       style={[styles.card, isSelected && fieldStyles.selected, disabled && styles.disabled]}
     >
       <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'action' : 'muted'} />
-      <View style={styles.texts}>
-        <AppText bold color={textColor}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="muted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowLabel label={label} description={description} bold color={textColor} />
       {value !== undefined && (
         <AppText variant="chip" bold color={textColor}>
           {value}
@@ -76,5 +67,4 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     borderRadius: radii.card,
   },
   disabled: { borderColor: colors.surface, backgroundColor: colors.surface },
-  texts: { flex: 1 },
 }));

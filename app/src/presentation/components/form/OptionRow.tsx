@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
-import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { joinLabels } from '../common/joinLabels';
+import { RowLabel } from '../common/RowLabel';
 
 interface OptionRowProps {
   label: string;
@@ -29,16 +29,12 @@ export function OptionRow({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, (pressed || isSelected) && styles.highlighted]}
     >
-      <View style={styles.texts}>
-        <AppText bold={isSelected} color={isSelected ? 'action' : 'text'}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="muted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowLabel
+        label={label}
+        description={description}
+        bold={isSelected}
+        color={isSelected ? 'action' : 'text'}
+      />
       {isSelected && <Icon icon={Check} color="action" />}
     </Pressable>
   );
@@ -53,5 +49,4 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.field,
   },
   highlighted: { backgroundColor: colors.tint },
-  texts: { flex: 1 },
 }));

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createStyles } from '../../theme/createStyles';
 import { DISABLED_OPACITY } from '../../theme/metrics';
-import { AppText } from '../common/AppText';
 import { joinLabels } from '../common/joinLabels';
+import { RowLabel } from '../common/RowLabel';
 
 const THUMB_DIAMETER = 24;
 const THUMB_TRAVEL = 20;
@@ -40,14 +40,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={[styles.row, disabled && styles.disabled]}
     >
-      <View style={styles.texts}>
-        <AppText>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="muted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowLabel label={label} description={description} />
       <View style={[styles.track, value && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, thumbPosition]} />
       </View>
@@ -64,7 +57,6 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     paddingVertical: spacing.sm,
   },
   disabled: { opacity: DISABLED_OPACITY },
-  texts: { flex: 1 },
   track: {
     width: THUMB_DIAMETER + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,

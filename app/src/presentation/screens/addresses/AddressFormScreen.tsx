@@ -1,18 +1,18 @@
 import { addressInputSchema, type AddressInput } from '@gareichi/core/accounts/addressInput';
 import { formatPhoneNumber } from '@gareichi/core/accounts/phoneNumbers';
 import { addressRoutes, type Address } from '@gareichi/core/api/addressRoutes';
-import { getPrefectureLabel, PREFECTURES } from '@gareichi/core/geography/prefectures';
+import { getPrefectureOptions } from '@gareichi/core/geography/prefectures';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { QueryFallback } from '../../components/feedback/QueryView';
 import {
   FormDropdownField,
   FormMaskedField,
   FormTextField,
 } from '../../components/form/formFields';
+import { QueryFallbackScreen } from '../../components/layout/QueryFallbackScreen';
 import { Screen } from '../../components/layout/Screen';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
@@ -33,11 +33,7 @@ export function AddressFormScreen({ route }: StackScreenProps<'AddressForm'>): R
   const addresses = useApiQuery(addressRoutes.listAddresses, {}, { enabled: isEditing });
 
   if (isEditing && addresses.data === undefined) {
-    return (
-      <Screen title={t('edit')}>
-        <QueryFallback query={addresses} />
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('edit')} query={addresses} />;
   }
   return <AddressForm address={addresses.data?.items.find(({ id }) => id === addressId)} />;
 }
@@ -107,7 +103,7 @@ function AddressForm({ address }: { address: Address | undefined }): ReactElemen
         control={control}
         name="prefecture"
         label={t('fields.prefecture')}
-        options={PREFECTURES.map(value => ({ value, label: getPrefectureLabel(value, language) }))}
+        options={getPrefectureOptions(language)}
       />
       <FormTextField
         control={control}

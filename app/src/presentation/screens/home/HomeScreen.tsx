@@ -21,7 +21,7 @@ import { CATEGORY_ICONS } from '../../components/listing/categoryIcons';
 import { ListingGrid } from '../../components/listing/ListingGrid';
 import { useApiInfiniteQuery } from '../../hooks/useApiInfiniteQuery';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { useOpenSell } from '../../hooks/useOpenSell';
 import type { TabScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/metrics';
 import { HomeHeader } from './HomeHeader';
@@ -29,14 +29,10 @@ import { HomeHeader } from './HomeHeader';
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation(['home', 'search']);
   const language = useLanguage();
-  const requireSignIn = useRequireSignIn();
+  const openSell = useOpenSell();
   const [category, setCategory] = useState<CategoryId>();
   const feed = useApiInfiniteQuery(searchRoutes.searchListings, { query: { category } });
   const { renderAd, refreshAds } = useFeedAds();
-
-  function openSell(): void {
-    requireSignIn(() => navigation.navigate('Sell'), { resumesAfterSignIn: true });
-  }
 
   const listHeader = (
     <>

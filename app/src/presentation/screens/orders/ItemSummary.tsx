@@ -1,13 +1,8 @@
 import type { ListingSummary } from '@gareichi/core/api/listingRoutes';
 import { SHIPPING_PAYER_LABELS } from '@gareichi/core/listings/listingOptions';
-import { formatYen } from '@gareichi/core/money/formatYen';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/common/AppText';
-import { Photo } from '../../components/common/Photo';
-import { Column, Row } from '../../components/layout/Stack';
+import { ItemRow } from '../../components/listing/ItemRow';
 import { useLanguage } from '../../hooks/useLanguage';
-
-export const ITEM_PHOTO_SIZE = 72;
 
 interface ItemSummaryProps {
   name: string;
@@ -17,22 +12,12 @@ interface ItemSummaryProps {
 export function ItemSummary({ name, item }: ItemSummaryProps): ReactElement {
   const language = useLanguage();
   return (
-    <Row gap="md">
-      <Photo
-        uri={item.coverPhoto?.thumbnailUrl}
-        thumbhash={item.coverPhoto?.thumbhash}
-        label={null}
-        size={ITEM_PHOTO_SIZE}
-      />
-      <Column grow>
-        <AppText numberOfLines={3}>{name}</AppText>
-        <Row gap="sm" align="baseline" wrap>
-          <AppText variant="header">{formatYen(item.price)}</AppText>
-          <AppText variant="caption" color="muted">
-            {SHIPPING_PAYER_LABELS[item.shippingPayer][language]}
-          </AppText>
-        </Row>
-      </Column>
-    </Row>
+    <ItemRow
+      name={name}
+      price={item.price}
+      priceNote={SHIPPING_PAYER_LABELS[item.shippingPayer][language]}
+      photoUrl={item.coverPhoto?.thumbnailUrl}
+      thumbhash={item.coverPhoto?.thumbhash}
+    />
   );
 }

@@ -15,11 +15,11 @@ import { SpringPressable } from '../../components/common/SpringPressable';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Column, Row } from '../../components/layout/Stack';
+import { ITEM_PHOTO_SIZE } from '../../components/listing/ItemRow';
 import { useApiInfiniteQuery } from '../../hooks/useApiInfiniteQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { createStyles } from '../../theme/createStyles';
-import { ITEM_PHOTO_SIZE } from './ItemSummary';
 import { OrderStatusPill } from './OrderStatusPill';
 
 /** The member's purchases or sales. Each row opens its transaction room. */

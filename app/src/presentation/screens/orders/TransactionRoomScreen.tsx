@@ -6,7 +6,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tabs } from '../../components/common/Tabs';
 import { Notice } from '../../components/feedback/Notice';
-import { QueryFallback } from '../../components/feedback/QueryView';
+import { QueryFallbackScreen } from '../../components/layout/QueryFallbackScreen';
 import { Screen } from '../../components/layout/Screen';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -49,11 +49,7 @@ export function TransactionRoomScreen({
   useCheckPaymentOnFocus(order);
 
   if (order === undefined) {
-    return (
-      <Screen title={t('title')}>
-        <QueryFallback query={query} />
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('title')} query={query} />;
   }
 
   const tabs = (

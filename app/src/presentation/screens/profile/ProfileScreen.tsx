@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
-import { QueryFallback } from '../../components/feedback/QueryView';
+import { QueryFallbackScreen } from '../../components/layout/QueryFallbackScreen';
 import { Screen } from '../../components/layout/Screen';
 import { Column, Row } from '../../components/layout/Stack';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -24,11 +24,7 @@ export function ProfileScreen(): ReactElement {
   const me = useMe();
 
   if (me.data === undefined) {
-    return (
-      <Screen title={t('title')}>
-        <QueryFallback query={me} />
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('title')} query={me} />;
   }
   return <ProfileForm me={me.data} />;
 }

@@ -3,7 +3,7 @@ import { listingRoutes } from '@gareichi/core/api/listingRoutes';
 import { orderRoutes } from '@gareichi/core/api/orderRoutes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '../../components/feedback/QueryView';
+import { QueryFallbackScreen } from '../../components/layout/QueryFallbackScreen';
 import { Screen } from '../../components/layout/Screen';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useMe } from '../../hooks/useMe';
@@ -20,11 +20,7 @@ export function PurchaseScreen({ route }: StackScreenProps<'Purchase'>): ReactEl
 
   if (!listing.data || !addresses.data || !caps.data || !me.data) {
     const unresolvedQuery = [listing, addresses, caps].find(query => !query.data) ?? me;
-    return (
-      <Screen title={t('title')}>
-        <QueryFallback query={unresolvedQuery} />
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('title')} query={unresolvedQuery} />;
   }
   if (listing.data.status === 'reserved' || listing.data.status === 'sold') {
     return (

@@ -8,12 +8,12 @@ import { IconButton } from '../../components/common/IconButton';
 import { SpringPressable } from '../../components/common/SpringPressable';
 import { StatusPill } from '../../components/common/StatusPill';
 import { Row } from '../../components/layout/Stack';
+import { ItemRow } from '../../components/listing/ItemRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../redux/hooks';
 import type { Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useConfirmDraftDeletion, useDeviceDrafts, usePhotoViews } from './draftHooks';
-import { ItemRow } from './ItemRow';
 
 const STATUS_TONES = {
   failed: 'danger',

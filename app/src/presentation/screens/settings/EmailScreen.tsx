@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { QueryFallback } from '../../components/feedback/QueryView';
+import { QueryFallbackScreen } from '../../components/layout/QueryFallbackScreen';
 import { Screen } from '../../components/layout/Screen';
 import { useApiCache } from '../../hooks/useApiCache';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -28,11 +28,7 @@ export function EmailScreen({ route }: StackScreenProps<'Email'>): ReactElement 
   const me = useMe();
 
   if (me.data === undefined) {
-    return (
-      <Screen title={t('email.title')}>
-        <QueryFallback query={me} />
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('email.title')} query={me} />;
   }
   return <EmailForm me={me.data} initialCodeSentTo={route.params?.codeSentTo} />;
 }

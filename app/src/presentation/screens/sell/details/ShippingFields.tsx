@@ -1,4 +1,4 @@
-import { getPrefectureLabel, PREFECTURES } from '@gareichi/core/geography/prefectures';
+import { getPrefectureOptions } from '@gareichi/core/geography/prefectures';
 import { toOptions } from '@gareichi/core/i18n/options';
 import {
   DAYS_TO_SHIP_LABELS,
@@ -29,7 +29,7 @@ export function ShippingFields({ form }: { form: DraftForm }): ReactElement {
       <DropdownField
         {...bindField('shipFrom')}
         label={t('fields.shipFrom')}
-        options={PREFECTURES.map(value => ({ value, label: getPrefectureLabel(value, language) }))}
+        options={getPrefectureOptions(language)}
         value={fields.shipFrom}
         onChange={shipFrom => setFields({ shipFrom })}
       />

@@ -11,10 +11,10 @@ import { Divider } from '../../../components/common/Divider';
 import { Outcome } from '../../../components/feedback/Outcome';
 import { Screen } from '../../../components/layout/Screen';
 import { Row } from '../../../components/layout/Stack';
+import { ItemRow } from '../../../components/listing/ItemRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useShareListing } from '../../../hooks/useShareListing';
 import { DoubleTapGuard } from '../DoubleTapGuard';
-import { ItemRow } from '../ItemRow';
 import { ProceedsRows } from '../ProceedsRows';
 import { ListAnotherButton } from './ListAnotherButton';
 
