@@ -6,6 +6,14 @@ import tseslint from 'typescript-eslint';
 
 const WORKSPACES = ['core', 'server', 'app', 'console'];
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench'];
+const INTL_CLASSES_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
 
 /** Forbids `files` in `workspace` to import tooling, any workspace but core, or `extraPatterns`. */
 function restrictImports(workspace, files, extraPatterns = []) {
@@ -95,8 +103,26 @@ export default defineConfig(
     ],
   ),
   {
+    files: ['{app,core}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...INTL_CLASSES_MISSING_IN_HERMES.map(property => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes does not implement it.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['app/src/**/*.tsx'],
     rules: {
+      // `count && <View />` renders 0 outside <Text>.
+      '@typescript-eslint/strict-boolean-expressions': [
+        'error',
+        { allowNumber: false, allowNullableBoolean: true, allowNullableString: true },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -21,7 +21,7 @@ export function StatusPill({ label, tone, icon }: StatusPillProps): ReactElement
     <View style={styles.container}>
       <View style={[styles.pill, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} size="small" color={foreground} />}
-        <AppText variant="caption" bold color={foreground} numberOfLines={1}>
+        <AppText variant="caption" bold color={foreground} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -40,4 +40,5 @@ const useStyles = createStyles(({ spacing, radii }) => ({
     paddingVertical: 3,
     borderRadius: radii.round,
   },
+  label: { flexShrink: 1 },
 }));

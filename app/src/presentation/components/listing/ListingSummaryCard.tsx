@@ -11,6 +11,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Tone } from '../../theme/colors';
 import { AppText } from '../common/AppText';
@@ -62,7 +63,7 @@ export function ListingSummaryCard({ listing, children }: ListingSummaryCardProp
         {facts.map(({ icon, text }) => (
           <Row key={text} gap="xs">
             <Icon icon={icon} size="small" color="muted" />
-            <AppText variant="chip" color="muted">
+            <AppText variant="chip" color="muted" style={styles.fact}>
               {text}
             </AppText>
           </Row>
@@ -72,3 +73,5 @@ export function ListingSummaryCard({ listing, children }: ListingSummaryCardProp
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ fact: { flexShrink: 1 } });
