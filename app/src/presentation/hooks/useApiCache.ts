@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 
 export interface ApiCache {
   /** Refetches `routes`: now on the screen in view, and on other screens when they return. */
-  invalidate: (routes: readonly RouteContract[]) => Promise<void>;
+  invalidateRoutes: (routes: readonly RouteContract[]) => Promise<void>;
   /** Replaces the response that `useApiQuery(route, input)` holds. */
   setData: <Route extends RouteContract>(
     route: Route,
@@ -32,7 +32,7 @@ function replacePageItem(page: Page<ListItem>, item: ListItem): Page<ListItem> {
 
 export function createApiCache(queryClient: QueryClient): ApiCache {
   return {
-    invalidate: routes => queryClient.invalidateQueries(createRoutesFilter(routes)),
+    invalidateRoutes: routes => queryClient.invalidateQueries(createRoutesFilter(routes)),
     setData(route, input, updater) {
       queryClient.setQueryData<unknown>(getQueryKey(route, input), updater);
     },

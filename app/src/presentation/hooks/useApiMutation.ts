@@ -26,6 +26,6 @@ export function useApiMutation<Route extends RouteContract>(
     mutationFn: (input: RouteInput<Route>) => callRoute(client, route, input),
     onSuccess,
     onError,
-    onSettled: () => void cache.invalidate(invalidates),
+    onSettled: () => void cache.invalidateRoutes(invalidates),
   });
 }

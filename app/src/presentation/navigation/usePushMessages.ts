@@ -21,7 +21,7 @@ export function usePushMessages(): void {
 
     const permission = pushGateway.register().catch(reportFailure);
     return pushGateway.onMessage(message => {
-      void cache.invalidate([
+      void cache.invalidateRoutes([
         notificationRoutes.listNotifications,
         notificationRoutes.getUnreadCount,
       ]);

@@ -7,7 +7,7 @@ import { joinLabels } from '../common/joinLabels';
 import { RowLabel } from '../common/RowLabel';
 
 const THUMB_DIAMETER = 24;
-const THUMB_TRAVEL = 20;
+const THUMB_MAX_OFFSET = 20;
 const TRACK_PADDING = 3;
 
 interface SwitchRowProps {
@@ -28,7 +28,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [{ translateX: withTiming(value ? THUMB_MAX_OFFSET : 0, { duration: 150 }) }],
   }));
 
   return (
@@ -58,7 +58,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   },
   disabled: { opacity: DISABLED_OPACITY },
   track: {
-    width: THUMB_DIAMETER + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    width: THUMB_DIAMETER + THUMB_MAX_OFFSET + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: radii.round,
     backgroundColor: colors.control,

@@ -5,9 +5,9 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 
-const FOLDED_LENGTH = 160;
+const COLLAPSED_GRAPHEME_COUNT = 160;
 
-/** Renders nothing for an empty `description`, and folds a long one. */
+/** Renders nothing for an empty `description`, and collapses a long one. */
 export function ListingDescription({ description }: { description: string }): ReactElement | null {
   const { t } = useTranslation('listing');
   const [isExpanded, setIsExpanded] = useState(false);
@@ -15,14 +15,16 @@ export function ListingDescription({ description }: { description: string }): Re
     return null;
   }
   const graphemes = [...splitGraphemes(description)];
-  const isFoldable = graphemes.length > FOLDED_LENGTH;
+  const isCollapsible = graphemes.length > COLLAPSED_GRAPHEME_COUNT;
 
   return (
     <Card title={t('fields.description')}>
       <AppText selectable>
-        {isFoldable && !isExpanded ? `${graphemes.slice(0, FOLDED_LENGTH).join('')}…` : description}
+        {isCollapsible && !isExpanded
+          ? `${graphemes.slice(0, COLLAPSED_GRAPHEME_COUNT).join('')}…`
+          : description}
       </AppText>
-      {isFoldable && (
+      {isCollapsible && (
         <Button
           variant="text"
           size="small"

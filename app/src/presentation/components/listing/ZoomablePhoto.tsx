@@ -20,7 +20,7 @@ import { Photo } from '../common/Photo';
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 20;
-const SWIPE_DISTANCE = 60;
+const MIN_SWIPE_DISTANCE = 60;
 
 export interface DisplayedPhoto {
   id: string;
@@ -42,7 +42,7 @@ export function ZoomablePhoto({ photo, label, onSwipe }: ZoomablePhotoProps): Re
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  const moveWithinBounds = (x: number, y: number): void => {
+  const setClampedOffset = (x: number, y: number): void => {
     'worklet';
     const overflowRatio = (scale.get() - 1) / 2;
     offsetX.set(clamp(x, -width * overflowRatio, width * overflowRatio));
@@ -52,14 +52,14 @@ export function ZoomablePhoto({ photo, label, onSwipe }: ZoomablePhotoProps): Re
   const pinch = usePinchGesture({
     onUpdate: event => {
       scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE));
-      moveWithinBounds(offsetX.get(), offsetY.get());
+      setClampedOffset(offsetX.get(), offsetY.get());
     },
   });
   const pan = usePanGesture({
     averageTouches: true,
     onUpdate: event => {
       if (scale.get() > 1) {
-        moveWithinBounds(offsetX.get() + event.changeX, offsetY.get() + event.changeY);
+        setClampedOffset(offsetX.get() + event.changeX, offsetY.get() + event.changeY);
       } else {
         offsetX.set(offsetX.get() + event.changeX);
       }
@@ -68,7 +68,7 @@ export function ZoomablePhoto({ photo, label, onSwipe }: ZoomablePhotoProps): Re
       if (scale.get() > 1) {
         return;
       }
-      if (Math.abs(offsetX.get()) > SWIPE_DISTANCE) {
+      if (Math.abs(offsetX.get()) > MIN_SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, -Math.sign(offsetX.get()));
       }
       offsetX.set(withTiming(0));

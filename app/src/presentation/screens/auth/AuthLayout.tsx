@@ -47,7 +47,7 @@ export function AuthLayout({ heading, footer, children }: AuthLayoutProps): Reac
   const { openTraderRegistration } = useOperatorPages();
 
   return (
-    <Screen body="scroll" extendsUnderStatusBar header={<BrandBand />} footer={footer}>
+    <Screen body="scroll" extendsUnderStatusBar header={<BrandHeader />} footer={footer}>
       <View style={styles.panel}>
         <View>
           <AppText role="heading" variant="outcome">
@@ -84,21 +84,21 @@ export function AuthLayout({ heading, footer, children }: AuthLayoutProps): Reac
   );
 }
 
-function BrandBand(): ReactElement {
+function BrandHeader(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  // While offline, the Offline banner lies between the status bar and the band.
+  // While offline, the Offline banner lies between the status bar and this header.
   const isUnderStatusBar = useIsOnline();
 
   return (
     <View style={isUnderStatusBar && { paddingTop: insets.top }}>
       {isFocused && isUnderStatusBar && <StatusBar barStyle="light-content" />}
       <Gradient variant="brand" />
-      <Row gap="md" style={styles.band}>
+      <Row gap="md" style={styles.header}>
         <Logo size={40} color={colors.onMedia} />
         <Column grow>
           <AppText variant="section" color="onMedia">
@@ -121,7 +121,7 @@ function BrandBand(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  band: { padding: spacing.gutter, paddingRight: spacing.xs },
+  header: { padding: spacing.gutter, paddingRight: spacing.xs },
   panelTop: {
     height: radii.sheet,
     borderTopLeftRadius: radii.sheet,

@@ -23,7 +23,7 @@ interface CodeEntryProps {
   explanation?: string;
   submitLabel?: string;
   /** Renders a field below the code. Without one, the last digit submits the code. */
-  renderExtraField?: (submit: () => void) => ReactElement;
+  renderExtraField?: (submitCode: () => void) => ReactElement;
 }
 
 /** The step that a screen shows in place of its form once a one-time code has been sent. */
@@ -38,7 +38,7 @@ export function CodeEntry({
   renderExtraField,
 }: CodeEntryProps): ReactElement {
   const { t } = useTranslation('auth');
-  const { field, isPending, submit } = useCodeSubmission(onSubmit, {
+  const { field, isPending, submitCode } = useCodeSubmission(onSubmit, {
     submitsWhenComplete: renderExtraField === undefined,
   });
 
@@ -47,7 +47,11 @@ export function CodeEntry({
       title={t('code.title')}
       onBack={onBack}
       footer={
-        <Button label={submitLabel ?? t('code.submit')} isLoading={isPending} onPress={submit} />
+        <Button
+          label={submitLabel ?? t('code.submit')}
+          isLoading={isPending}
+          onPress={submitCode}
+        />
       }
     >
       <Column gap="md">
@@ -62,7 +66,7 @@ export function CodeEntry({
         </Column>
       </Column>
       <CodeField {...field} />
-      {renderExtraField?.(submit)}
+      {renderExtraField?.(submitCode)}
       <ResendCodeButton onResend={onResend} />
     </Screen>
   );

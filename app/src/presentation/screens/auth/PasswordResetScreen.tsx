@@ -71,13 +71,13 @@ function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void 
       onSubmit={code => form.handleSubmit(({ newPassword }) => resetPassword(code, newPassword))()}
       onResend={() => api.call(authRoutes.sendPasswordResetCode, { body: { email } })}
       onBack={onBack}
-      renderExtraField={submit => (
+      renderExtraField={submitCode => (
         <PasswordField
           control={form.control}
           name="newPassword"
           label={t('password.new')}
           autoComplete="new-password"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitCode}
         />
       )}
     />

@@ -60,7 +60,7 @@ function PasswordForm({ onAuthenticated }: ReauthenticationProps): ReactElement 
     onSuccess: () => onAuthenticated(),
     onError: useFormErrorHandler(form, { wrong_password: 'password' }),
   });
-  const submit = form.handleSubmit(body => reauthenticate.mutate({ body }));
+  const submitForm = form.handleSubmit(body => reauthenticate.mutate({ body }));
 
   return (
     <>
@@ -70,12 +70,12 @@ function PasswordForm({ onAuthenticated }: ReauthenticationProps): ReactElement 
         name="password"
         label={t('password.label')}
         autoComplete="current-password"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       <Button
         label={t('reauthentication.submit')}
         isLoading={reauthenticate.isPending}
-        onPress={() => void submit()}
+        onPress={() => void submitForm()}
       />
     </>
   );
@@ -88,7 +88,7 @@ function PhoneCodeForm({
   const { t } = useTranslation('auth');
   const api = useApi();
   const sendCode = useApiMutation(authRoutes.sendPhoneCode, { onError: useErrorToast() });
-  const { field, isPending, submit } = useCodeSubmission(
+  const { field, isPending, submitCode } = useCodeSubmission(
     code => api.call(authRoutes.reauthenticate, { body: { code } }).then(() => onAuthenticated()),
     { submitsWhenComplete: true },
   );
@@ -104,7 +104,7 @@ function PhoneCodeForm({
           <ResendCodeButton
             onResend={() => api.call(authRoutes.sendPhoneCode, { body: { phone } })}
           />
-          <Button label={t('reauthentication.submit')} isLoading={isPending} onPress={submit} />
+          <Button label={t('reauthentication.submit')} isLoading={isPending} onPress={submitCode} />
         </>
       ) : (
         <Button

@@ -22,7 +22,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
     onSuccess: useCompleteSignIn(),
     onError: useFormErrorHandler(form, { invalid_credentials: 'password' }),
   });
-  const submit = form.handleSubmit(body => logIn.mutate({ body }));
+  const submitForm = form.handleSubmit(body => logIn.mutate({ body }));
 
   const heading: AuthHeading = {
     title: t('signIn.title'),
@@ -42,7 +42,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
         <Button
           label={t('signIn.submit')}
           isLoading={logIn.isPending}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
       }
     >
@@ -58,7 +58,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
           name="password"
           label={t('password.label')}
           autoComplete="current-password"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
         <View style={styles.resetLink}>
           <Button

@@ -50,7 +50,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
         ? offerClaim(body).catch(showError)
         : showError(error),
   });
-  const submit = form.handleSubmit(body => signUp.mutate({ body }));
+  const submitForm = form.handleSubmit(body => signUp.mutate({ body }));
 
   const heading: AuthHeading = {
     title: t('signUp.title'),
@@ -83,7 +83,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
         <Button
           label={t('signUp.submit')}
           isLoading={signUp.isPending}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
       }
     >
@@ -98,7 +98,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
         name="password"
         label={t('password.label')}
         autoComplete="new-password"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       <TermsNotice />
     </AuthLayout>

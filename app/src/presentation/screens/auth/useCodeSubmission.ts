@@ -10,7 +10,7 @@ interface CodeSubmission {
   /** The props of a `CodeField`. */
   field: { code: string; onChange: (code: string) => void; error: string | undefined };
   isPending: boolean;
-  submit: () => void;
+  submitCode: () => void;
 }
 
 /** Holds a one-time code as it is typed, and reports a rejection of `onSubmit` beneath it. */
@@ -35,7 +35,7 @@ export function useCodeSubmission(
     },
   });
 
-  function submitCode(submittedCode: string): void {
+  function validateAndSendCode(submittedCode: string): void {
     const result = oneTimeCodeSchema.safeParse(submittedCode, createParseOptions(language));
     setError(result.error?.issues[0]?.message);
     if (result.success && !submission.isPending) {
@@ -47,13 +47,13 @@ export function useCodeSubmission(
     setCode(newCode);
     setError(undefined);
     if (submitsWhenComplete && oneTimeCodeSchema.safeParse(newCode).success) {
-      submitCode(newCode);
+      validateAndSendCode(newCode);
     }
   }
 
   return {
     field: { code, onChange: changeCode, error },
     isPending: submission.isPending,
-    submit: () => submitCode(code),
+    submitCode: () => validateAndSendCode(code),
   };
 }

@@ -72,7 +72,9 @@ function ListingDetail({ listing }: { listing: Listing }): ReactElement {
       }
       body="scroll"
       background="surface"
-      onRefresh={() => cache.invalidate([listingRoutes.getListing, commentRoutes.listComments])}
+      onRefresh={() =>
+        cache.invalidateRoutes([listingRoutes.getListing, commentRoutes.listComments])
+      }
       footer={<ListingFooter listing={listing} isOwn={isOwn} />}
     >
       <ListingContent

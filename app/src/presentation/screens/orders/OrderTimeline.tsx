@@ -21,7 +21,7 @@ export function OrderTimeline({ timeline }: Pick<Order, 'timeline'>): ReactEleme
           const isLatest = index === timeline.length - 1;
           return (
             <Row key={index} role="listitem" accessible gap="md" align="stretch">
-              <View style={styles.rail}>
+              <View style={styles.markerColumn}>
                 <View style={[styles.dot, isLatest && styles.latestDot]} />
                 {!isLatest && <View style={styles.line} />}
               </View>
@@ -40,7 +40,7 @@ export function OrderTimeline({ timeline }: Pick<Order, 'timeline'>): ReactEleme
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  rail: { alignItems: 'center', top: 7 },
+  markerColumn: { alignItems: 'center', top: 7 },
   dot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.control },
   latestDot: { backgroundColor: colors.action },
   line: { flex: 1, width: 2, backgroundColor: colors.hairline },

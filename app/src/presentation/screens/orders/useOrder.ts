@@ -33,7 +33,7 @@ export function useOrder(orderId: string): UseQueryResult<Order> {
 
   useEffect(() => {
     if (eventCount !== undefined) {
-      void cache.invalidate(ROUTES_AFFECTED_BY_ORDERS);
+      void cache.invalidateRoutes(ROUTES_AFFECTED_BY_ORDERS);
     }
   }, [cache, eventCount]);
   return query;
@@ -45,6 +45,6 @@ export function useStoreOrder(): (order: Order) => void {
   return order => {
     cache.setData(orderRoutes.getOrder, { params: { id: order.id } }, order);
     // Discards a poll that started before the mutation.
-    void cache.invalidate([orderRoutes.getOrder]);
+    void cache.invalidateRoutes([orderRoutes.getOrder]);
   };
 }

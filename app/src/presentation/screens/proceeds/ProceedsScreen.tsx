@@ -89,7 +89,7 @@ function ProceedsOverview({
 
   // Only the balance is polled. A change of it means that the history has a new row.
   useEffect(() => {
-    void cache.invalidate([proceedsRoutes.listHistory]);
+    void cache.invalidateRoutes([proceedsRoutes.listHistory]);
   }, [cache, proceeds.balance]);
 
   function submitAmount(): void {
@@ -120,7 +120,9 @@ function ProceedsOverview({
         getItemType={entry => entry.kind}
         renderItem={entry => <HistoryRow entry={entry} />}
         hasDividers
-        onRefresh={() => cache.invalidate([proceedsRoutes.getProceeds, proceedsRoutes.listHistory])}
+        onRefresh={() =>
+          cache.invalidateRoutes([proceedsRoutes.getProceeds, proceedsRoutes.listHistory])
+        }
         header={
           <Column gap="field" style={styles.header}>
             <BalanceCard proceeds={proceeds} />

@@ -27,7 +27,7 @@ export function CompleteProfileScreen({
     onSuccess: useDiscardGuard(form.formState.isDirty),
     onError: useFormErrorHandler(form),
   });
-  const submit = form.handleSubmit(body => updateMe.mutate({ body }));
+  const submitForm = form.handleSubmit(body => updateMe.mutate({ body }));
   const unconfirmedEmail = me?.isEmailVerified === false ? me.email : null;
 
   return (
@@ -38,7 +38,7 @@ export function CompleteProfileScreen({
         <Button
           label={t('completion.submit')}
           isLoading={updateMe.isPending}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
       }
     >
@@ -48,7 +48,7 @@ export function CompleteProfileScreen({
         title={t('completion.title')}
         message={t('completion.message')}
       />
-      <NicknameField control={form.control} onSubmitEditing={() => void submit()} />
+      <NicknameField control={form.control} onSubmitEditing={() => void submitForm()} />
       {unconfirmedEmail !== null && (
         <Notice
           icon={Mail}

@@ -50,7 +50,7 @@ function ProfileForm({ me }: { me: CurrentUser }): ReactElement {
     },
     onError: useFormErrorHandler(form),
   });
-  const submit = form.handleSubmit(({ nickname }) =>
+  const submitForm = form.handleSubmit(({ nickname }) =>
     updateMe.mutate({
       body: { nickname, avatarMediaId: newAvatar === null ? null : newAvatar?.id },
     }),
@@ -65,7 +65,7 @@ function ProfileForm({ me }: { me: CurrentUser }): ReactElement {
           label={t('common:actions.save')}
           disabled={isUploading}
           isLoading={updateMe.isPending}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
       }
     >
@@ -90,7 +90,7 @@ function ProfileForm({ me }: { me: CurrentUser }): ReactElement {
           )}
         </Row>
       </Column>
-      <NicknameField control={form.control} onSubmitEditing={() => void submit()} />
+      <NicknameField control={form.control} onSubmitEditing={() => void submitForm()} />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElemen
     },
     onError: useFormErrorHandler(form),
   });
-  const submit = form.handleSubmit(body => creation.mutate({ body }));
+  const submitForm = form.handleSubmit(body => creation.mutate({ body }));
   const reasonOptions = toOptions(REPORT_REASON_LABELS, language).filter(
     ({ value }) => targetType === 'listing' || !LISTING_ONLY_REASONS.includes(value),
   );
@@ -46,7 +46,11 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElemen
     <Screen
       title={t(`titles.${targetType}`)}
       footer={
-        <Button label={t('submit')} isLoading={creation.isPending} onPress={() => void submit()} />
+        <Button
+          label={t('submit')}
+          isLoading={creation.isPending}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <Notice message={t('intro')} />

@@ -62,7 +62,7 @@ function SavedSearchCard({ savedSearch }: { savedSearch: SavedSearch }): ReactEl
 
   // Stays pending until the list has reloaded, so that the switch does not flick back.
   const update = useApiMutation(searchRoutes.updateSavedSearch, {
-    onSuccess: () => cache.invalidate(invalidates),
+    onSuccess: () => cache.invalidateRoutes(invalidates),
     onError,
   });
   const creation = useApiMutation(searchRoutes.createSavedSearch, { invalidates, onError });

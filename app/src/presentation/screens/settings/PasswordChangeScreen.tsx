@@ -30,7 +30,7 @@ export function PasswordChangeScreen({
     },
     onError: useFormErrorHandler(form, { wrong_password: 'currentPassword' }),
   });
-  const submit = form.handleSubmit(body => changePassword.mutate({ body }));
+  const submitForm = form.handleSubmit(body => changePassword.mutate({ body }));
   const confirmedEmail = me?.isEmailVerified ? me.email : null;
 
   return (
@@ -40,7 +40,7 @@ export function PasswordChangeScreen({
         <Button
           label={t('password.submit')}
           isLoading={changePassword.isPending}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
       }
     >
@@ -56,7 +56,7 @@ export function PasswordChangeScreen({
         name="newPassword"
         label={t('auth:password.new')}
         autoComplete="new-password"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       <Notice tone="neutral" message={t('password.explanation')} />
       {confirmedEmail !== null && (
