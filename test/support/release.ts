@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { cp, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import packageManifest from '../../package.json' with { type: 'json' };
 import type { Deployment } from './deployment';
 import type { ServerProcess } from './serverProcess';
 
@@ -12,7 +13,7 @@ export const runCommand = promisify(execFile);
 /** A production build, laid out as in a checkout. */
 export interface Release extends AsyncDisposable {
   directory: string;
-  /** Starts `server/dist/main.js` with the deployment's settings and `overrides`. */
+  /** Runs the `start` script, without npm as its parent, with the deployment's settings and `overrides`. */
   startServer: (deployment: Deployment, overrides?: Record<string, string>) => ServerProcess;
 }
 
@@ -58,7 +59,7 @@ export async function buildRelease(
     directory,
     startServer: (deployment, overrides) =>
       deployment.startProcess({
-        command: [process.execPath, 'server/dist/main.js'],
+        command: ['sh', '-c', packageManifest.scripts.start],
         environment: { ...deployment.environment, ...overrides },
         workingDirectory: directory,
       }),
