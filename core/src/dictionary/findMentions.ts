@@ -105,7 +105,11 @@ function selectSpellings(trie: TrieNode, characters: Characters, mention: Mentio
   if (isWholeWord && isUnbroken && !isInflection && word.length > 1) return closestSpellings;
 
   if (!isUnbroken && !isWholeWord) return [];
-  if (!isHiragana) return splitsKanaWord(trie, characters, mention) ? [] : strictSpellings;
+  if (!isHiragana) {
+    if (splitsKanaWord(trie, characters, mention)) return [];
+    // Counting its long-vowel mark, ウィンカー is distinctive enough to stand for ウインカー.
+    return strictText.length >= DISTINCTIVE_LENGTH ? closestSpellings : strictSpellings;
+  }
   if (strictText.length >= DISTINCTIVE_HIRAGANA_LENGTH) return strictSpellings;
   return strictSpellings.filter(spelling => spelling.isHiragana);
 }

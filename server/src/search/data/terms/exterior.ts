@@ -77,6 +77,7 @@ export const EXTERIOR_TERMS = {
 ハリケーン,HURRICANE
 マジカルレーシング,Magical Racing
 ベビーフェイス,BABY FACE
+エフェックス,EFFEX
 プーチ,Puig
 ゼログラビティ,ZERO GRAVITY
 リゾマ,rizoma
