@@ -35,11 +35,16 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
   const { ui } = useServices();
-  const { colors } = useTheme();
+  const { colors, statusBarStyle } = useTheme();
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.page },
+        // iOS asks the stack's top screen for the style, and ignores <StatusBar> outside a Modal.
+        statusBarStyle,
+      }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Group screenOptions={ui.pushedScreenOptions}>

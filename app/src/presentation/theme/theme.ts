@@ -5,10 +5,24 @@ import { fonts, typography } from './typography';
 
 const TOKENS = { spacing, radii, sizes, fonts, typography };
 
-export type Theme = typeof TOKENS & { isDark: boolean; colors: Colors };
+export type Theme = typeof TOKENS & {
+  isDark: boolean;
+  colors: Colors;
+  statusBarStyle: 'light' | 'dark';
+};
 
-export const LIGHT_THEME: Theme = { ...TOKENS, isDark: false, colors: LIGHT_COLORS };
-export const DARK_THEME: Theme = { ...TOKENS, isDark: true, colors: DARK_COLORS };
+export const LIGHT_THEME: Theme = {
+  ...TOKENS,
+  isDark: false,
+  colors: LIGHT_COLORS,
+  statusBarStyle: 'dark',
+};
+export const DARK_THEME: Theme = {
+  ...TOKENS,
+  isDark: true,
+  colors: DARK_COLORS,
+  statusBarStyle: 'light',
+};
 
 export const ThemeContext = createContext(LIGHT_THEME);
 

@@ -1,10 +1,9 @@
 import { configRoutes } from '@gareichi/core/api/configRoutes';
-import { useIsFocused } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText';
 import { Button, type ButtonAction } from '../../components/common/Button';
@@ -86,17 +85,23 @@ export function AuthLayout({ heading, footer, children }: AuthLayoutProps): Reac
 
 function BrandHeader(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
-  const { colors } = useTheme();
+  const { colors, statusBarStyle } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   // While offline, the Offline banner lies between the status bar and this header.
   const isUnderStatusBar = useIsOnline();
 
+  useEffect(() => {
+    if (!isUnderStatusBar) {
+      return;
+    }
+    navigation.setOptions({ statusBarStyle: 'light' });
+    return () => navigation.setOptions({ statusBarStyle });
+  }, [navigation, isUnderStatusBar, statusBarStyle]);
+
   return (
     <View style={isUnderStatusBar && { paddingTop: insets.top }}>
-      {isFocused && isUnderStatusBar && <StatusBar barStyle="light-content" />}
       <Gradient variant="brand" />
       <Row gap="md" style={styles.header}>
         <Logo size={40} color={colors.onMedia} />
