@@ -81,7 +81,7 @@ export function TextField({
           style={inputProps.multiline ? styles.multilineInput : styles.input}
         />
         {suffix !== undefined && <AppText color="muted">{suffix}</AppText>}
-        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+        {Boolean(accessory) && <View style={styles.accessory}>{accessory}</View>}
       </View>
     </FieldFrame>
   );

@@ -85,7 +85,7 @@ export function Screen({
           </ScrollBody>
         )}
       </View>
-      {footer ? <Footer>{footer}</Footer> : null}
+      {Boolean(footer) && <Footer>{footer}</Footer>}
       <View style={{ height: bottomInset }} />
     </KeyboardAvoidingView>
   );

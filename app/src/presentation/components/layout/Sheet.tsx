@@ -130,7 +130,7 @@ function SheetContent({
         </BottomSheetScrollView>
       )}
       {size === 'list' && <View style={styles.fill}>{children}</View>}
-      {footer ? <Footer>{footer}</Footer> : null}
+      {Boolean(footer) && <Footer>{footer}</Footer>}
     </View>
   );
 
