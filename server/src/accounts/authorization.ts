@@ -1,7 +1,8 @@
 import type { AccessRule } from '@gareichi/core/api/routeContract';
 import { RequestError } from '@gareichi/core/errors/requestError';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { definePreparedQuery } from '../database/preparedQuery';
 import { markGenerationUsed } from './sessions';
 import { sessions, type UserRow, users } from './tables';
 import { verifyToken } from './tokens';
@@ -12,6 +13,20 @@ export interface Caller extends UserRow {
   /** When this session last proved a password or one-time code, in real time. */
   authenticatedAt: Date;
 }
+
+const getCallerQuery = definePreparedQuery(db =>
+  db
+    .select({
+      ...getTableColumns(users),
+      sessionId: sessions.id,
+      authenticatedAt: sessions.authenticatedAt,
+      generationUsedAt: sessions.generationUsedAt,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('caller'),
+);
 
 /** Reads the user on every request, so that suspension and revocation apply immediately. */
 async function authenticateCaller(
@@ -24,16 +39,7 @@ async function authenticateCaller(
     throw new RequestError('unauthenticated');
   }
 
-  const [caller] = await db
-    .select({
-      ...getTableColumns(users),
-      sessionId: sessions.id,
-      authenticatedAt: sessions.authenticatedAt,
-      generationUsedAt: sessions.generationUsedAt,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, claims.sid));
+  const [caller] = await getCallerQuery(db).execute({ sessionId: claims.sid });
   if (!caller) {
     throw new RequestError('unauthenticated');
   }

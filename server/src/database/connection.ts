@@ -65,6 +65,8 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    // Compiling takes about 30 ms, and search's cost estimates trigger it for a 2 ms query.
+    options: '-c jit=off',
   });
   // A dropped connection emits 'error' on its client and, if idle, on the pool. Without both
   // listeners Node would end the process.

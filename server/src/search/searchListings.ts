@@ -18,7 +18,12 @@ import {
   SAMPLE_SIZE,
   type SearchRow,
   type SearchStatements,
+  WINDOW_SIZE,
 } from './searchStatements';
+
+const MAX_WINDOW_SIZE = 4 * WINDOW_SIZE;
+/** A window that fills this share of a page is retried at `MAX_WINDOW_SIZE`. */
+const MIN_RETRY_FILL_RATIO = 1 / 3;
 
 const cursorSchema = z.tuple([z.enum(SEARCH_SORTS), z.int(), z.int()]);
 
@@ -67,9 +72,14 @@ async function findMatches(
   // A common word fills the page from the next few documents in sort order.
   const window =
     page.categoryId && sort !== 'newest' ? statements.scanCategoryWindow : statements.scanWindow;
-  const windowRows = await window.execute(toParameters(search));
-  if (windowRows.length === page.rowLimit) {
-    return windowRows;
+  for (const windowSize of [WINDOW_SIZE, MAX_WINDOW_SIZE]) {
+    const windowRows = await window.execute({ ...toParameters(search), windowSize });
+    if (windowRows.length === page.rowLimit) {
+      return windowRows;
+    }
+    if (windowRows.length < page.rowLimit * MIN_RETRY_FILL_RATIO) {
+      break;
+    }
   }
   if (sort === 'newest') {
     return statements.sortMatches.execute(toParameters(search));
@@ -107,7 +117,7 @@ export async function searchListings(
 
   const lastRow = rows.length > query.limit ? rows[query.limit - 1] : undefined;
   return {
-    items: rows.slice(0, query.limit).map(row => toListingSummary(config, row.listing)),
+    items: rows.slice(0, query.limit).map(row => toListingSummary(config, row)),
     nextCursor: lastRow ? encodeCursor([sort, lastRow.sortKey, lastRow.sequence]) : null,
   };
 }

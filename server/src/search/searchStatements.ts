@@ -9,13 +9,12 @@ import { type ListingRow, listings } from '../listings/tables';
 import { buildMatchCondition, buildSellerCondition } from './matching/compileSearch';
 import { searchDocuments } from './tables';
 
-/** How many documents `scanWindow` tests. */
+/** The `windowSize` that a search tries first. */
 export const WINDOW_SIZE = 2000;
 /** How many matches `sortSample` sorts. */
 export const SAMPLE_SIZE = 1000;
 
-export interface SearchRow {
-  listing: Pick<ListingRow, keyof typeof listingSummaryColumns>;
+export interface SearchRow extends Pick<ListingRow, keyof typeof listingSummaryColumns> {
   sortKey: number;
   sequence: number;
   /** How many matches `sortSample` sorted. Zero from the other statements. */
@@ -40,6 +39,8 @@ export type MatchParameters = PageParameters & {
   yearTo: number | null;
 };
 
+type WindowParameters = MatchParameters & { windowSize: number };
+
 interface Statement<Parameters> {
   execute(parameters: Parameters): Promise<SearchRow[]>;
 }
@@ -48,10 +49,10 @@ interface Statement<Parameters> {
 export interface SearchStatements {
   /** Reads every document after the cursor. */
   readFeed: Statement<PageParameters>;
-  /** Reads the matches among the next `WINDOW_SIZE` documents. */
-  scanWindow: Statement<MatchParameters>;
+  /** Reads the matches among the next `windowSize` documents. */
+  scanWindow: Statement<WindowParameters>;
   /** The same among the documents of `categoryId`. An index serves this only for the price sorts. */
-  scanCategoryWindow: Statement<MatchParameters>;
+  scanCategoryWindow: Statement<WindowParameters>;
   /** Reads an arbitrary `SAMPLE_SIZE` of the matches, through the token index. */
   sortSample: Statement<MatchParameters>;
   /** Reads every match, through the token index. */
@@ -59,7 +60,7 @@ export interface SearchStatements {
 }
 
 /** The subquery hides the value from the planner, so every search reuses one known plan. */
-function bindParameter(name: keyof MatchParameters, type: string): SQL {
+function bindParameter(name: keyof WindowParameters, type: string): SQL {
   return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 }
 
@@ -94,7 +95,7 @@ function prepareStatements(db: QueryRunner, sort: SearchSort): SearchStatements 
     const page = sql`(
       select * from (${selectCandidates}) candidates
       where (
-        select ${listings.status} = any(${sql.placeholder('statuses')})
+        select ${listings.status} = any(${bindParameter('statuses', 'text[]')}::text[])
           and ${buildSellerCondition(bindParameter('viewerId', 'uuid'))}
         from ${listings} where ${listings.id} = candidates.listing_id
       )
@@ -102,7 +103,7 @@ function prepareStatements(db: QueryRunner, sort: SearchSort): SearchStatements 
     ) page`;
     return db
       .select({
-        listing: listingSummaryColumns,
+        ...listingSummaryColumns,
         sortKey: sql`page.sort_key`.mapWith(Number),
         sequence: sql`page.sequence`.mapWith(Number),
         sampleCount: sampleCount.mapWith(Number),
@@ -115,13 +116,10 @@ function prepareStatements(db: QueryRunner, sort: SearchSort): SearchStatements 
   }
 
   // Given a limit that it cannot see, the planner walks the index and never sorts the token
-  // vectors. The visible limit keeps its cost estimate too low to trigger JIT compilation.
-  const windowSize = inlineNumber(WINDOW_SIZE);
+  // vectors.
   const selectWindowMatches = (isInWindow: SQL) => sql`select listing_id, sort_key, sequence from (
-      select * from (
-        select *, ${sortColumn} as sort_key from ${searchDocuments} where ${isInWindow}
-        ${inSortOrder} limit (select ${windowSize})
-      ) ordered ${inSortOrder} limit ${windowSize}
+      select *, ${sortColumn} as sort_key from ${searchDocuments} where ${isInWindow}
+      ${inSortOrder} limit ${bindParameter('windowSize', 'integer')}
     ) ${searchDocuments} where ${isMatch}`;
 
   return {
