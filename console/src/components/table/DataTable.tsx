@@ -1,5 +1,5 @@
 import { Card, Table } from '@mantine/core';
-import type { Key, ReactNode } from 'react';
+import { type Key, memo, type ReactNode } from 'react';
 
 export interface Column<Row> {
   header: string;
@@ -12,6 +12,7 @@ export interface Column<Row> {
 interface DataTableProps<Row> {
   /** The table's accessible name. */
   label: string;
+  /** Memoize these for a long table, so that adding a page renders only its rows. */
   columns: Column<Row>[];
   rows: Row[];
   getRowKey: (row: Row) => Key;
@@ -19,6 +20,25 @@ interface DataTableProps<Row> {
 
 const WRAPPING_CELL_STYLE = { minWidth: 240, overflowWrap: 'anywhere' } as const;
 const SINGLE_LINE_CELL_STYLE = { whiteSpace: 'nowrap' } as const;
+
+function DataRow<Row>({ row, columns }: { row: Row; columns: Column<Row>[] }): ReactNode {
+  return (
+    <Table.Tr>
+      {columns.map(column => (
+        <Table.Td
+          key={column.header}
+          ta={column.align}
+          style={column.wraps ? WRAPPING_CELL_STYLE : SINGLE_LINE_CELL_STYLE}
+        >
+          {column.render(row)}
+        </Table.Td>
+      ))}
+    </Table.Tr>
+  );
+}
+
+// The cast restores the type parameter, which `memo` drops.
+const MemoizedDataRow = memo(DataRow) as typeof DataRow;
 
 export function DataTable<Row>({
   label,
@@ -40,17 +60,7 @@ export function DataTable<Row>({
         </Table.Thead>
         <Table.Tbody>
           {rows.map(row => (
-            <Table.Tr key={getRowKey(row)}>
-              {columns.map(column => (
-                <Table.Td
-                  key={column.header}
-                  ta={column.align}
-                  style={column.wraps ? WRAPPING_CELL_STYLE : SINGLE_LINE_CELL_STYLE}
-                >
-                  {column.render(row)}
-                </Table.Td>
-              ))}
-            </Table.Tr>
+            <MemoizedDataRow key={getRowKey(row)} row={row} columns={columns} />
           ))}
         </Table.Tbody>
       </Table>

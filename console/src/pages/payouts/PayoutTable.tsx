@@ -2,11 +2,12 @@ import { payoutBatchRoutes, type StaffPayout } from '@gareichi/core/api/payoutBa
 import { formatYen } from '@gareichi/core/money/formatYen';
 import { PAYOUT_FAILURE_LABELS } from '@gareichi/core/payouts/payoutOptions';
 import { Text } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
 import { DateTime } from '../../components/DateTime';
 import { ReasonButton } from '../../components/feedback/ReasonButton';
+import type { Column } from '../../components/table/DataTable';
 import { PagedTable } from '../../components/table/PagedTable';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -78,29 +79,34 @@ interface PayoutTableProps {
 
 export function PayoutTable({ label, query, emptyHint }: PayoutTableProps): ReactNode {
   const { t } = useTranslation(['payouts', 'bank', 'common']);
+  const columns = useMemo(
+    (): Column<StaffPayout>[] => [
+      { header: t('columns.member'), render: payout => <RequestCell payout={payout} /> },
+      {
+        header: t('bank:title'),
+        render: payout => <BankAccountSummary account={payout.bankAccount} />,
+      },
+      { header: t('columns.net'), align: 'right', render: payout => formatYen(payout.net) },
+      {
+        header: t('common:table.status'),
+        wraps: true,
+        render: payout => <StatusCell payout={payout} />,
+      },
+      {
+        header: t('common:table.actions'),
+        align: 'right',
+        render: payout => <ActionCell payout={payout} />,
+      },
+    ],
+    [t],
+  );
+
   return (
     <PagedTable
       label={label}
       query={query}
       emptyState={{ title: t('queue.empty'), hint: emptyHint }}
-      columns={[
-        { header: t('columns.member'), render: payout => <RequestCell payout={payout} /> },
-        {
-          header: t('bank:title'),
-          render: payout => <BankAccountSummary account={payout.bankAccount} />,
-        },
-        { header: t('columns.net'), align: 'right', render: payout => formatYen(payout.net) },
-        {
-          header: t('common:table.status'),
-          wraps: true,
-          render: payout => <StatusCell payout={payout} />,
-        },
-        {
-          header: t('common:table.actions'),
-          align: 'right',
-          render: payout => <ActionCell payout={payout} />,
-        },
-      ]}
+      columns={columns}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ListingSummary } from '@gareichi/core/api/listingRoutes';
 import { LISTING_STATUS_LABELS } from '@gareichi/core/listings/listingOptions';
 import { formatYen } from '@gareichi/core/money/formatYen';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -22,7 +22,11 @@ interface ListingCardProps {
   onPress?: () => void;
 }
 
-export function ListingCard({ listing, onPress }: ListingCardProps): ReactElement {
+// Memoized because a grid renders all its mounted rows again whenever a page starts or ends loading.
+export const ListingCard = memo(function ListingCard({
+  listing,
+  onPress,
+}: ListingCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
@@ -66,7 +70,7 @@ export function ListingCard({ listing, onPress }: ListingCardProps): ReactElemen
       )}
     </SpringPressable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   card: { gap: 6 },
