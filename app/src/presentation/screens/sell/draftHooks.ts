@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Draft, PublishFailure } from '../../../domain/drafts/draft';
 import {
@@ -23,7 +24,10 @@ export function usePhotoViews(draft: Draft): PhotoView[] {
 
 export function useEditDraft(draftId: string): (edit: DraftEdit) => void {
   const dispatch = useAppDispatch();
-  return edit => dispatch(draftActions.draftEdited({ draftId, edit }));
+  return useCallback(
+    edit => dispatch(draftActions.draftEdited({ draftId, edit })),
+    [dispatch, draftId],
+  );
 }
 
 /** Returns a function that asks whether to delete `draft`, and resolves to the answer. */

@@ -1,18 +1,14 @@
-import { toOptions } from '@gareichi/core/i18n/options';
-import { CATEGORY_LABELS, CONDITION_LABELS } from '@gareichi/core/listings/listingOptions';
 import { MAX_NAME_LENGTH, MAX_PART_NUMBER_LENGTH } from '@gareichi/core/listings/listingRules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Draft } from '../../../../domain/drafts/draft';
 import { draftActions } from '../../../../domain/drafts/draftsSlice';
 import { Divider } from '../../../components/common/Divider';
-import { ChoicePills } from '../../../components/form/ChoicePills';
-import { DropdownField } from '../../../components/form/DropdownField';
 import { TextField } from '../../../components/form/TextField';
 import { Column } from '../../../components/layout/Stack';
-import { useLanguage } from '../../../hooks/useLanguage';
 import { useAppDispatch } from '../../../redux/hooks';
 import { StepScreen } from '../StepScreen';
+import { CategoryField, ConditionField } from './choiceFields';
 import { DeleteButtons } from './DeleteButtons';
 import { DescriptionField } from './DescriptionField';
 import { FitmentFields } from './FitmentFields';
@@ -23,7 +19,6 @@ import { useDraftForm } from './useDraftForm';
 
 export function DetailsStep({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation(['sell', 'listing']);
-  const language = useLanguage();
   const dispatch = useAppDispatch();
   const form = useDraftForm(draft);
   const { fields, setFields, bindField, bindTextField, validateFields } = form;
@@ -48,13 +43,7 @@ export function DetailsStep({ draft }: { draft: Draft }): ReactElement {
         />
         <NameSuggestions form={form} />
       </Column>
-      <DropdownField
-        {...bindField('categoryId')}
-        label={t('listing:fields.categoryId')}
-        options={toOptions(CATEGORY_LABELS, language)}
-        value={fields.categoryId}
-        onChange={categoryId => setFields({ categoryId })}
-      />
+      <CategoryField {...bindField('categoryId')} value={fields.categoryId} setFields={setFields} />
       <FitmentFields form={form} />
       <TextField
         {...bindTextField('partNumber')}
@@ -66,13 +55,7 @@ export function DetailsStep({ draft }: { draft: Draft }): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
-      <ChoicePills
-        {...bindField('condition')}
-        label={t('listing:fields.condition')}
-        options={toOptions(CONDITION_LABELS, language)}
-        value={fields.condition}
-        onChange={condition => setFields({ condition })}
-      />
+      <ConditionField {...bindField('condition')} value={fields.condition} setFields={setFields} />
       <PriceField form={form} />
       <DescriptionField form={form} />
       <Divider />

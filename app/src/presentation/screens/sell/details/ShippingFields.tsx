@@ -5,21 +5,52 @@ import {
   SHIPPING_METHOD_LABELS,
   SHIPPING_PAYER_LABELS,
 } from '@gareichi/core/listings/listingOptions';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DraftFields } from '../../../../domain/drafts/draft';
 import { AppText } from '../../../components/common/AppText';
 import { ChoicePills } from '../../../components/form/ChoicePills';
 import { DropdownField } from '../../../components/form/DropdownField';
 import { useLanguage } from '../../../hooks/useLanguage';
-import type { DraftForm } from './useDraftForm';
+import type { DraftForm, FieldBinding } from './useDraftForm';
 
 /** The option that stands for a `shippingMethod` of `null`. */
 const UNDECIDED_METHOD = 'undecided';
 
+interface ShippingFieldsProps extends Pick<
+  DraftFields,
+  'shipFrom' | 'shippingPayer' | 'shippingMethod' | 'daysToShip'
+> {
+  shipFromRef: FieldBinding['ref'];
+  shipFromError: FieldBinding['error'];
+  setFields: DraftForm['setFields'];
+}
+
 export function ShippingFields({ form }: { form: DraftForm }): ReactElement {
+  const { fields, setFields, bindField } = form;
+  const { ref: shipFromRef, error: shipFromError } = bindField('shipFrom');
+  return (
+    <MemoizedShippingFields
+      shipFrom={fields.shipFrom}
+      shippingPayer={fields.shippingPayer}
+      shippingMethod={fields.shippingMethod}
+      daysToShip={fields.daysToShip}
+      shipFromRef={shipFromRef}
+      shipFromError={shipFromError}
+      setFields={setFields}
+    />
+  );
+}
+
+// Memoized so that a keystroke in a text field does not render these pickers again.
+const MemoizedShippingFields = memo(function MemoizedShippingFields({
+  shipFromRef,
+  shipFromError,
+  setFields,
+  ...fields
+}: ShippingFieldsProps): ReactElement {
   const { t } = useTranslation(['listing', 'sell']);
   const language = useLanguage();
-  const { fields, setFields, bindField } = form;
 
   return (
     <>
@@ -27,7 +58,8 @@ export function ShippingFields({ form }: { form: DraftForm }): ReactElement {
         {t('shipping')}
       </AppText>
       <DropdownField
-        {...bindField('shipFrom')}
+        ref={shipFromRef}
+        error={shipFromError}
         label={t('fields.shipFrom')}
         options={getPrefectureOptions(language)}
         value={fields.shipFrom}
@@ -59,4 +91,4 @@ export function ShippingFields({ form }: { form: DraftForm }): ReactElement {
       />
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { listingFieldsSchema } from '@gareichi/core/listings/listingInput';
 import { createParseOptions, toFieldErrors } from '@gareichi/core/validation/fieldErrors';
-import { useState, type Ref } from 'react';
+import { createRef, useCallback, useState, type Ref } from 'react';
 import type { Draft, DraftFieldName, DraftFields } from '../../../../domain/drafts/draft';
 import type { FieldHandle } from '../../../components/form/FieldFrame';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -25,8 +25,8 @@ const NUMERIC_FIELDS: DraftFieldName[] = ['yearFrom', 'yearTo', 'price'];
 
 type TextFieldName = 'name' | 'yearFrom' | 'yearTo' | 'partNumber' | 'price' | 'description';
 
-interface FieldBinding {
-  ref: Ref<FieldHandle>;
+export interface FieldBinding {
+  ref: Ref<FieldHandle> | undefined;
   error: string | undefined;
 }
 
@@ -39,6 +39,7 @@ interface TextFieldBinding extends FieldBinding {
 
 export interface DraftForm {
   fields: DraftFields;
+  /** Keeps its identity between renders, as each binding's `ref` does. */
   setFields: (fields: Partial<DraftFields>) => void;
   bindField: (name: DraftFieldName) => FieldBinding;
   bindTextField: (name: TextFieldName) => TextFieldBinding;
@@ -50,21 +51,25 @@ export interface DraftForm {
 export function useDraftForm({ id, fields }: Draft): DraftForm {
   const language = useLanguage();
   const editDraft = useEditDraft(id);
-  const [fieldHandles] = useState(() => new Map<DraftFieldName, FieldHandle | null>());
+  const [fieldRefs] = useState(
+    () => new Map(FIELD_ORDER.map(name => [name, createRef<FieldHandle>()])),
+  );
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [activeFieldName, setActiveFieldName] = useState<DraftFieldName | null>(null);
   const { error } = listingFieldsSchema.safeParse(fields, createParseOptions(language));
   const errors = error ? toFieldErrors(error) : {};
 
-  function setFields(changedFields: Partial<DraftFields>): void {
-    editDraft({ type: 'setFields', fields: changedFields });
-  }
+  const setFields = useCallback(
+    (changedFields: Partial<DraftFields>) =>
+      editDraft({ type: 'setFields', fields: changedFields }),
+    [editDraft],
+  );
 
   function bindField(name: DraftFieldName): FieldBinding {
     const isPartialNumber = name === activeFieldName && NUMERIC_FIELDS.includes(name);
     const showsError = !isPartialNumber && (wasSubmitted || Boolean(fields[name]));
     return {
-      ref: handle => void fieldHandles.set(name, handle),
+      ref: fieldRefs.get(name),
       error: showsError ? errors[name] : undefined,
     };
   }
@@ -78,7 +83,7 @@ export function useDraftForm({ id, fields }: Draft): DraftForm {
         setFields({ [name]: text });
       },
       // Scrolling the field to the top keeps it, and the figures beneath it, above the keyboard.
-      onFocus: () => fieldHandles.get(name)?.focus(),
+      onFocus: () => fieldRefs.get(name)?.current?.focus(),
       onBlur: () => setActiveFieldName(null),
     };
   }
@@ -88,7 +93,7 @@ export function useDraftForm({ id, fields }: Draft): DraftForm {
     setActiveFieldName(null);
     const firstInvalidName = FIELD_ORDER.find(name => name in errors);
     if (firstInvalidName) {
-      fieldHandles.get(firstInvalidName)?.focus();
+      fieldRefs.get(firstInvalidName)?.current?.focus();
     }
     return error === undefined;
   }
