@@ -128,7 +128,7 @@ test('a refusal at Confirm is shown and the amount is kept', async ({
 
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(WEEKEND_LABEL);
   await getButton(page, 'Close').click();
-  await expect(activeScreen.getByLabel('Amount')).toHaveValue('5000');
+  await expect(activeScreen.getByLabel('Amount')).toHaveValue('5,000');
 });
 
 test('confirming again after a lost reply debits once', async ({
@@ -159,7 +159,7 @@ test('the button is disabled while offline', async ({ server, context, page, ope
 
   await context.setOffline(true);
 
-  await expect(getButton(page, 'You cannot request a payout while offline')).toBeDisabled();
+  await expect(getButton(page, 'Reconnect to request')).toBeDisabled();
 });
 
 test('a member finds their bank and branch and saves the account', async ({

@@ -20,7 +20,7 @@ test('acceptance 2: an eleventh photo is refused with "Up to 10 photos"', async 
   const flow = await openSell();
   await flow.addPhotos(10);
 
-  await flow.getButton('Camera').click();
+  await flow.getSourceButton('Camera').click();
 
   await expect(page.getByRole('alert')).toHaveText('Up to 10 photos');
   await expect(flow.getTiles()).toHaveCount(10);
@@ -120,7 +120,7 @@ test('a denied camera offers the library and the settings', async ({ context, op
   await context.grantPermissions([]);
   const flow = await openSell();
 
-  await flow.getButton('Camera').click();
+  await flow.getSourceButton('Camera').click();
 
   await expect(flow.getButton('Open Settings')).toBeVisible();
   await flow.pickPhotos(await createJpegs(['red']), 'Choose from library');
@@ -135,7 +135,7 @@ test('an app that restarts behind the camera reopens the draft', async ({
 }) => {
   const flow = await openSell();
   await flow.addPhotos(2);
-  await Promise.all([page.waitForEvent('filechooser'), flow.getButton('Camera').click()]);
+  await Promise.all([page.waitForEvent('filechooser'), flow.getSourceButton('Camera').click()]);
 
   await openApp('/home', { member: seller });
 

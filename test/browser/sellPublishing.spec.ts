@@ -99,7 +99,7 @@ test('another part from the same bike keeps the fitment and shipping', async ({
   await flow.getButton('Next').click();
   await flow.publishDetails();
 
-  await flow.getButton('List another part from this bike').click();
+  await flow.getButton('List more from this bike').click();
   await flow.openDetails();
 
   await expect(flow.getInput('Item name')).toHaveValue('');

@@ -48,6 +48,7 @@ const saleSchema = z.object({
   salesFee: z.number(),
   sellerNet: z.number(),
   status: z.enum(ORDER_STATUSES),
+  disputedAt: timestampSchema.nullable(),
 });
 export type Sale = z.output<typeof saleSchema>;
 

@@ -30,7 +30,7 @@ export const bankTranslations = defineTranslations({
     passbookNumberHint: '振込用の店番と口座番号に自動で変換します',
     holder: '口座名義（カナ）',
     holderExample: '例：ヤマダ タロウ',
-    holderHint: 'ひらがなでも入力できます。株式会社は カ) のように略してください',
+    holderHint: 'ひらがなでも入力できます。株式会社は「カ)」と略します',
     holderPreview: '銀行に届く名義：{{holderKana}}',
   },
   en: {

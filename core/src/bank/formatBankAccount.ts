@@ -16,3 +16,8 @@ export function formatBankAndBranch(account: MaskedBankAccount, language: Langua
 export function formatAccountNo(account: MaskedBankAccount, language: Language): string {
   return `${ACCOUNT_TYPE_LABELS[account.accountType][language]} ${account.maskedAccountNo}`;
 }
+
+/** Converts the stored half-width `holderKana` to full-width, which is easier to read. */
+export function formatAccountHolder(account: MaskedBankAccount): string {
+  return account.holderKana.normalize('NFKC');
+}

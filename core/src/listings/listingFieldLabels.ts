@@ -4,7 +4,7 @@ import type { ListingFields } from './listingInput';
 /** The console's form labels, which are also the column names of an import. */
 export const LISTING_FIELD_LABELS: Record<keyof ListingFields, LocalizedText> = {
   name: { ja: '商品名', en: 'Item name' },
-  categoryId: { ja: 'カテゴリ', en: 'Category' },
+  categoryId: { ja: 'カテゴリー', en: 'Category' },
   condition: { ja: '状態', en: 'Condition' },
   price: { ja: '価格', en: 'Price' },
   shippingPayer: { ja: '送料負担', en: 'Shipping payer' },

@@ -67,7 +67,7 @@ export function describeHistoryEntry(
   const title = ENTRY_TITLES[entry.kind][language];
   const net = formatYen(entry.payout.net);
   const fee = formatYen(entry.payout.fee);
-  const amounts = { ja: `振込額 ${net} + 手数料 ${fee}`, en: `Transfer ${net} + fee ${fee}` };
+  const amounts = { ja: `受取額 ${net} + 手数料 ${fee}`, en: `Transfer ${net} + fee ${fee}` };
   if (entry.kind === 'reversal' && failureReason) {
     return { title, details: [amounts[language], PAYOUT_FAILURE_ADVICE[failureReason][language]] };
   }

@@ -56,7 +56,7 @@ export const proceedsTranslations = defineTranslations({
     balance: 'Balance',
     pending: {
       title: 'Pending',
-      hint: 'Gareichi holds the buyer’s payment. It joins your balance when the deal completes.',
+      hint: 'Gareichi holds the buyer’s payment. It joins your balance when the order completes.',
       empty: 'Nothing is pending',
     },
     request: {
@@ -71,13 +71,13 @@ export const proceedsTranslations = defineTranslations({
     },
     blocker: {
       weekend: WEEKEND_TEXT.en,
-      offline: 'You cannot request a payout while offline',
+      offline: 'Reconnect to request',
     },
     weekend: { title: 'It is the weekend in Japan', reopens: 'Requests reopen on {{time}}' },
     confirm: { title: 'Check your payout', submit: 'Confirm' },
     receipt: {
       title: 'Payout requested',
-      message: 'We will tell you when the transfer is done.',
+      message: "We'll tell you when it's sent.",
       done: 'Done',
     },
     payout: {
@@ -91,7 +91,7 @@ export const proceedsTranslations = defineTranslations({
     history: {
       title: 'History',
       empty: 'No history yet',
-      emptyHint: 'When an item sells and the deal completes, the proceeds arrive here.',
+      emptyHint: 'When an item sells and the order completes, the proceeds arrive here.',
     },
   },
 });

@@ -17,7 +17,7 @@ export const EMAIL_CHANGED_NOTICE: AccountNotice = {
   kind: 'account',
   title: { ja: 'メールアドレスが変更されました', en: 'Your email was changed' },
   body: {
-    ja: '今後のメールは新しいアドレスに届きます。お心当たりがない場合は、すぐに運営事務局へご連絡ください。',
+    ja: '今後のメールは新しいアドレスに届きます。お心当たりがない場合は、すぐに事務局へご連絡ください。',
     en: 'Mail now goes to the new address. If this was not you, contact us now.',
   },
   target: { type: 'my_page' },

@@ -18,6 +18,11 @@ export class SellFlow {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** Finds a button that opens a picker. Its accessible name may continue with a hint. */
+  getSourceButton(name: string): Locator {
+    return this.page.getByRole('button', { name: new RegExp(`^${name}`) });
+  }
+
   getInput(label: string): Locator {
     return this.screen.getByRole('textbox', { name: label, exact: true });
   }
@@ -30,7 +35,7 @@ export class SellFlow {
   async pickPhotos(photos: Buffer[], buttonName = 'Library'): Promise<void> {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
-      this.page.getByRole('button', { name: new RegExp(`^${buttonName}`) }).click(),
+      this.getSourceButton(buttonName).click(),
     ]);
     await chooser.setFiles(
       photos.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),

@@ -8,7 +8,11 @@ export const ORDER_BADGE_LABELS = {
   disputed: { ja: '事務局確認中', en: 'Disputed' },
 };
 
-export function OrderStatusBadge({ order }: { order: OrderSummary }): ReactNode {
+export function OrderStatusBadge({
+  order,
+}: {
+  order: Pick<OrderSummary, 'status' | 'disputedAt'>;
+}): ReactNode {
   return (
     <StatusBadge
       status={order.disputedAt ? 'disputed' : order.status}

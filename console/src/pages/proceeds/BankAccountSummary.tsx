@@ -1,5 +1,9 @@
 import type { MaskedBankAccount } from '@gareichi/core/api/bankRoutes';
-import { formatAccountNo, formatBankAndBranch } from '@gareichi/core/bank/formatBankAccount';
+import {
+  formatAccountHolder,
+  formatAccountNo,
+  formatBankAndBranch,
+} from '@gareichi/core/bank/formatBankAccount';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -12,7 +16,7 @@ export function BankAccountSummary({ account }: { account: MaskedBankAccount }):
         {formatBankAndBranch(account, language)}
       </Text>
       <Text size="sm" c="dimmed">
-        {formatAccountNo(account, language)} · {account.holderKana}
+        {formatAccountNo(account, language)} · {formatAccountHolder(account)}
       </Text>
     </div>
   );

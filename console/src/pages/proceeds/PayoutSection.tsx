@@ -63,7 +63,7 @@ export function PayoutSection({
               <Button
                 variant="subtle"
                 size="compact-sm"
-                onClick={() => setAmountText(String(balance))}
+                onClick={() => setAmountText(formatInteger(balance))}
               >
                 {t('request.all')}
               </Button>

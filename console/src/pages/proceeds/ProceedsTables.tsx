@@ -1,18 +1,18 @@
 import { type HistoryEntry, proceedsRoutes } from '@gareichi/core/api/proceedsRoutes';
 import { formatYen } from '@gareichi/core/money/formatYen';
-import { ORDER_STATUS_LABELS } from '@gareichi/core/orders/orderOptions';
 import {
   describeHistoryEntry,
   describeSale,
   formatBalanceChange,
 } from '@gareichi/core/payouts/describeHistory';
-import { Badge, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTime } from '../../components/DateTime';
 import { PagedTable } from '../../components/table/PagedTable';
 import { useApiInfiniteQuery } from '../../hooks/useApiQuery';
 import { useLanguage } from '../../hooks/useLanguage';
+import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 import { PayoutStatusBadge } from './PayoutStatusBadge';
 
 function DescriptionCell({ title, details }: { title: string; details: string[] }): ReactNode {
@@ -79,7 +79,7 @@ export function PendingSalesTable(): ReactNode {
         },
         {
           header: t('common:table.status'),
-          render: sale => <Badge>{ORDER_STATUS_LABELS[sale.status][language]}</Badge>,
+          render: sale => <OrderStatusBadge order={sale} />,
         },
         { header: t('columns.amount'), align: 'right', render: sale => formatYen(sale.sellerNet) },
       ]}

@@ -46,7 +46,7 @@ export const traderReasons = {
   },
   import_invalid_header: {
     status: 422,
-    ja: '見出し行（商品名、カテゴリ、価格など）が見つかりません。テンプレートの見出しを使い、制御文字があれば取り除いて、「CSV UTF-8」形式で保存してください',
+    ja: '見出し行（商品名、カテゴリー、価格など）が見つかりません。テンプレートの見出しを使い、制御文字があれば取り除いて、「CSV UTF-8」形式で保存してください',
     en: 'No header row (name, categoryId, price and so on) was found. Use the header of the template, remove any control characters, and save as "CSV UTF-8"',
   },
   import_invalid_quotes: {

@@ -69,7 +69,7 @@ function ConfirmDialog({
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.content} bounces={false}>
         <View style={styles.dialog}>
-          <AppText role="heading" variant="section" align="center">
+          <AppText role="heading" variant="header" align="center">
             {title}
           </AppText>
           {message !== undefined && (
@@ -97,12 +97,13 @@ function ConfirmDialog({
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.gutter },
   dialog: {
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 340,
     gap: spacing.sm,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xl,
     paddingBottom: spacing.md,
     borderWidth: 1,
     borderColor: colors.hairline,

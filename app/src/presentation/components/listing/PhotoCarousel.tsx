@@ -38,7 +38,7 @@ export function PhotoCarousel({ photos }: { photos: readonly DisplayedPhoto[] })
           </Pressable>
         )}
       />
-      {photos[visibleIndex] && (
+      {photos.length > 1 && photos[visibleIndex] && (
         <PhotoBadge label={`${visibleIndex + 1}/${photos.length}`} style={styles.counter} />
       )}
       {enlargedIndex !== null && (

@@ -53,7 +53,7 @@ export function CommentRow({ comment, isBySeller, actions }: CommentRowProps): R
               <AppText selectable>{body}</AppText>
             </View>
           </Column>
-          {actions}
+          {actions !== undefined && <View style={styles.actions}>{actions}</View>}
         </Row>
       </Column>
     </Row>
@@ -63,6 +63,8 @@ export function CommentRow({ comment, isBySeller, actions }: CommentRowProps): R
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   avatar: { width: sizes.touchTarget, height: sizes.touchTarget },
   nickname: { flexShrink: 1 },
+  // Aligns the icon, rather than its touch target, with the gutter.
+  actions: { flexDirection: 'row', marginRight: -spacing.md },
   bubble: {
     maxWidth: '100%',
     paddingHorizontal: spacing.md,

@@ -82,5 +82,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingVertical: spacing.md,
     backgroundColor: colors.surface,
   },
-  row: { paddingTop: spacing.gutter, paddingLeft: spacing.gutter, paddingRight: spacing.xs },
+  row: { paddingTop: spacing.gutter, paddingHorizontal: spacing.gutter },
 }));

@@ -11,7 +11,7 @@ export const listingDetailTranslations = defineTranslations({
     report: 'この商品を通報する',
     buy: '購入手続きへ',
     buyOffline: 'オフラインの間は購入できません',
-    openOrder: '取引画面を開く',
+    openOrder: '取引画面へ',
     findSimilar: '似ている商品をさがす',
     edit: '編集する',
     copy: 'コピー出品',
@@ -49,7 +49,7 @@ export const listingDetailTranslations = defineTranslations({
     edit: 'Edit',
     copy: 'Copy',
     escrowTitle: 'Gareichi holds your payment',
-    escrowMessage: 'It is released only after the item arrives and the transaction completes.',
+    escrowMessage: 'It is released only after the item arrives and the order completes.',
     unavailableTitle: 'Item unavailable',
     comments: {
       title: 'Comments',

@@ -89,7 +89,7 @@ export const myPageTranslations = defineTranslations({
         },
         escrow: {
           title: 'Gareichi holds the payment',
-          hint: 'The seller is paid once the transaction completes.',
+          hint: 'The seller is paid once the order completes.',
         },
         alerts: {
           title: 'Hear about the part you need',

@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { StatusPill } from '../../components/common/StatusPill';
 import { Column, Row } from '../../components/layout/Stack';
+import { useLanguage } from '../../hooks/useLanguage';
 import { createStyles } from '../../theme/createStyles';
+import { describeOrderStatus } from './describeOrderStatus';
 import { NextDeadline } from './NextDeadline';
-import { OrderStatusPill } from './OrderStatusPill';
 
 const STEP_STATUSES = ['awaiting_payment', 'paid', 'shipped', 'received'] as const;
 
@@ -27,12 +29,13 @@ function getGuidanceKey(order: Order) {
 
 export function NextStepCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('order');
+  const language = useLanguage();
   const guidanceKey = getGuidanceKey(order);
   return (
     <>
       {order.status !== 'cancelled' && <ProgressSteps status={order.status} />}
       <Card>
-        <OrderStatusPill order={order} />
+        <StatusPill {...describeOrderStatus(order, language)} />
         <Column gap="xs" aria-live="polite">
           <AppText role="heading" variant="section">
             {t(`guidance.${guidanceKey}.title`)}

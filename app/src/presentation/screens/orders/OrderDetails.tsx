@@ -1,5 +1,8 @@
 import type { Order, Refund } from '@gareichi/core/api/orderSchemas';
-import { SHIPPING_METHOD_LABELS } from '@gareichi/core/listings/listingOptions';
+import {
+  SHIPPING_METHOD_LABELS,
+  SHIPPING_PAYER_LABELS,
+} from '@gareichi/core/listings/listingOptions';
 import { formatYen } from '@gareichi/core/money/formatYen';
 import { REFUND_STATUS_LABELS, type RefundStatus } from '@gareichi/core/orders/orderOptions';
 import { PAY_AT_LABELS, PAYMENT_METHOD_LABELS } from '@gareichi/core/orders/paymentOptions';
@@ -39,6 +42,7 @@ const REFUND_TONES: Record<RefundStatus, Tone> = {
 
 export function OrderDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('order');
+  const language = useLanguage();
   const navigation = useAppNavigation();
   const styles = useStyles();
   const scrollToView = use(ScrollToViewContext);
@@ -54,7 +58,11 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
       <SpringPressable
-        label={order.itemName}
+        label={joinLabels(
+          order.itemName,
+          formatYen(order.price),
+          SHIPPING_PAYER_LABELS[order.shippingPayer][language],
+        )}
         onPress={() => navigation.navigate('ListingDetail', { listingId: order.listingId })}
       >
         <ItemSummary name={order.itemName} item={order} />
@@ -154,9 +162,7 @@ function SummaryCard({ order }: { order: Order }): ReactElement {
             <AppText variant="caption" color="muted">
               {t(`roles.${counterpartyRole}`)}
             </AppText>
-            <AppText bold numberOfLines={1}>
-              {counterparty.nickname}
-            </AppText>
+            <AppText bold>{counterparty.nickname}</AppText>
           </Column>
           <Icon icon={ChevronRight} color="muted" />
         </Row>

@@ -2,7 +2,7 @@ import { orderRoutes } from '@gareichi/core/api/orderRoutes';
 import type { OrderSummary } from '@gareichi/core/api/orderSchemas';
 import { formatAge } from '@gareichi/core/calendar/formatDate';
 import { formatYen } from '@gareichi/core/money/formatYen';
-import { ORDER_STATUS_LABELS, type OrderRole } from '@gareichi/core/orders/orderOptions';
+import type { OrderRole } from '@gareichi/core/orders/orderOptions';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,6 +12,7 @@ import { Icon } from '../../components/common/Icon';
 import { joinLabels } from '../../components/common/joinLabels';
 import { Photo } from '../../components/common/Photo';
 import { SpringPressable } from '../../components/common/SpringPressable';
+import { StatusPill } from '../../components/common/StatusPill';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Column, Row } from '../../components/layout/Stack';
@@ -20,7 +21,7 @@ import { useApiInfiniteQuery } from '../../hooks/useApiInfiniteQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { createStyles } from '../../theme/createStyles';
-import { OrderStatusPill } from './OrderStatusPill';
+import { describeOrderStatus } from './describeOrderStatus';
 
 /** The member's purchases or sales. Each row opens its transaction room. */
 export function OrderList({ role, header }: { role: OrderRole; header?: ReactNode }): ReactElement {
@@ -53,10 +54,12 @@ function OrderRow({ order, role }: { order: OrderSummary; role: OrderRole }): Re
   const navigation = useAppNavigation();
   const styles = useStyles();
   const amount = formatYen(role === 'buyer' ? order.total : order.price);
+  const status = describeOrderStatus(order, language);
+  const age = formatAge(new Date(order.createdAt), new Date(), language);
 
   return (
     <SpringPressable
-      label={joinLabels(order.itemName, amount, ORDER_STATUS_LABELS[order.status][language])}
+      label={joinLabels(status.label, order.itemName, amount, age)}
       onPress={() => navigation.navigate('TransactionRoom', { orderId: order.id })}
       style={styles.row}
     >
@@ -67,16 +70,16 @@ function OrderRow({ order, role }: { order: OrderSummary; role: OrderRole }): Re
         size={ITEM_PHOTO_SIZE}
       />
       <Column grow gap="xs">
-        <Row gap="sm" wrap>
-          <OrderStatusPill order={order} />
-          <AppText variant="caption" color="muted">
-            {formatAge(new Date(order.createdAt), new Date(), language)}
-          </AppText>
-        </Row>
+        <StatusPill {...status} />
         <AppText variant="chip" numberOfLines={1}>
           {order.itemName}
         </AppText>
-        <AppText bold>{amount}</AppText>
+        <Row gap="sm" align="baseline" wrap>
+          <AppText bold>{amount}</AppText>
+          <AppText variant="caption" color="muted">
+            {age}
+          </AppText>
+        </Row>
       </Column>
       <Icon icon={ChevronRight} color="muted" />
     </SpringPressable>

@@ -9,11 +9,10 @@ export const orderTranslations = defineTranslations({
       messagesWithCount: 'メッセージ（{{messageCount}}）',
     },
     steps: { awaiting_payment: '支払い', paid: '発送', shipped: '受け取り', received: '評価' },
-    onHold: '事務局が確認中',
     guidance: {
       buyer: {
         awaiting_payment: {
-          title: 'お支払いをしてください',
+          title: '代金をお支払いください',
           body: '期限を過ぎると、取引は自動でキャンセルされます。',
         },
         paid: {
@@ -113,7 +112,7 @@ export const orderTranslations = defineTranslations({
     dispute: {
       explanation: '事務局が確認するまで取引と期限が止まり、代金はお預かりしたままになります。',
       reason: '問題の内容',
-      reasonHint: '事務局だけが読みます',
+      reasonHint: '取引相手には表示されません',
       submit: '事務局に報告する',
     },
     cancellation: {
@@ -161,7 +160,6 @@ export const orderTranslations = defineTranslations({
       shipped: 'Delivery',
       received: 'Rating',
     },
-    onHold: 'On hold',
     guidance: {
       buyer: {
         awaiting_payment: {
@@ -255,7 +253,7 @@ export const orderTranslations = defineTranslations({
       submit: 'Mark as shipped',
     },
     rating: {
-      value: 'How was the deal?',
+      value: 'How did it go?',
       comment: 'Comment',
       commentHint: 'Shown publicly on their profile',
       releaseWarning:

@@ -5,7 +5,7 @@ export const paymentCodeTranslations = defineTranslations({
     title: 'お支払い番号',
     heading: '購入を受け付けました',
     message: '期限までにお支払いください。\n入金を確認したらお知らせします。',
-    amount: 'お支払い金額',
+    amount: '支払い金額',
     institutionCode: '収納機関番号',
     paymentCode: 'お支払い番号（お客様番号）',
     confirmationCode: '確認番号',
@@ -40,6 +40,6 @@ export const paymentCodeTranslations = defineTranslations({
         'Enter these numbers at the kiosk in the store, take the slip to the cashier and pay in cash.',
       atm: 'At an ATM with the Pay-easy mark, choose 税金・料金払込み (bill payment) and enter the numbers above in order.',
     },
-    openOrder: 'Open the order',
+    openOrder: 'Open transaction',
   },
 });

@@ -1,5 +1,9 @@
 import type { MaskedBankAccount } from '@gareichi/core/api/bankRoutes';
-import { formatAccountNo, formatBankAndBranch } from '@gareichi/core/bank/formatBankAccount';
+import {
+  formatAccountHolder,
+  formatAccountNo,
+  formatBankAndBranch,
+} from '@gareichi/core/bank/formatBankAccount';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
@@ -15,7 +19,10 @@ export function BankAccountSummary({ account }: { account: MaskedBankAccount }):
       <Column grow>
         <AppText bold>{formatBankAndBranch(account, language)}</AppText>
         <AppText variant="chip" color="muted">
-          {`${formatAccountNo(account, language)} · ${account.holderKana}`}
+          {formatAccountNo(account, language)}
+        </AppText>
+        <AppText variant="chip" color="muted">
+          {formatAccountHolder(account)}
         </AppText>
       </Column>
     </Row>

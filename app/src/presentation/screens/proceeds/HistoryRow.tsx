@@ -13,7 +13,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
-import { StatusPill } from '../../components/common/StatusPill';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
@@ -51,7 +50,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
           <Icon icon={isPayout ? Landmark : Undo2} color="label" />
         </View>
       }
-      status={isPayout ? <StatusPill label={statusLabel} tone={STATUS_TONES[status]} /> : undefined}
+      status={isPayout ? { label: statusLabel, tone: STATUS_TONES[status] } : undefined}
     />
   );
 }

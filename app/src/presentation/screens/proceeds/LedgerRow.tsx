@@ -1,11 +1,13 @@
 import type { Sale } from '@gareichi/core/api/proceedsRoutes';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
+import { joinLabels } from '../../components/common/joinLabels';
 import { Photo } from '../../components/common/Photo';
 import { SpringPressable } from '../../components/common/SpringPressable';
+import { StatusPill } from '../../components/common/StatusPill';
 import { Column, Row } from '../../components/layout/Stack';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ColorName } from '../../theme/colors';
+import type { ColorName, Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 
 export const LEDGER_THUMBNAIL_SIZE = 44;
@@ -17,7 +19,7 @@ interface LedgerRowProps {
   amountColor?: ColorName;
   details: string[];
   date?: string;
-  status?: ReactElement;
+  status?: { label: string; tone: Tone };
 }
 
 /** The layout that the history and the pending sales share. */
@@ -37,9 +39,7 @@ export function LedgerRow({
       <Column grow gap="xs">
         <Row gap="sm" align="flex-start">
           <Column grow>
-            <AppText bold numberOfLines={2}>
-              {title}
-            </AppText>
+            <AppText numberOfLines={2}>{title}</AppText>
             {date !== undefined && (
               <AppText variant="caption" color="muted">
                 {date}
@@ -50,10 +50,12 @@ export function LedgerRow({
             <AppText bold color={amountColor}>
               {amount}
             </AppText>
-            {status}
+            {status && <StatusPill {...status} />}
           </Column>
         </Row>
-        <AppText variant="caption">{details.join('\n')}</AppText>
+        <AppText variant="caption" color="muted">
+          {details.join('\n')}
+        </AppText>
       </Column>
     </Row>
   );
@@ -65,9 +67,10 @@ export function SaleRow({
   ...rowProps
 }: Omit<LedgerRowProps, 'thumbnail'> & { sale: Sale }): ReactElement {
   const navigation = useAppNavigation();
+  const { title, date, amount, status, details } = rowProps;
   return (
     <SpringPressable
-      label={[rowProps.title, rowProps.amount, ...rowProps.details].join(' ')}
+      label={joinLabels(title, date, amount, status?.label, ...details)}
       onPress={() => navigation.navigate('TransactionRoom', { orderId: sale.id })}
     >
       <LedgerRow

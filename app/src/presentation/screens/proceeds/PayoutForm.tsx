@@ -43,6 +43,12 @@ export function PayoutForm({
     navigation.navigate('BankAccount');
   }
 
+  function formatAmountText(): void {
+    if (amounts) {
+      onChangeAmountText(formatInteger(amounts.amount));
+    }
+  }
+
   return (
     <>
       <Column gap="sm">
@@ -53,6 +59,7 @@ export function PayoutForm({
           keyboardType="number-pad"
           value={amountText}
           onChangeText={onChangeAmountText}
+          onBlur={formatAmountText}
           error={error}
           hint={amounts ? undefined : t('request.hint')}
           accessory={
@@ -60,7 +67,7 @@ export function PayoutForm({
               label={t('request.all')}
               variant="text"
               size="small"
-              onPress={() => onChangeAmountText(String(proceeds.balance))}
+              onPress={() => onChangeAmountText(formatInteger(proceeds.balance))}
             />
           }
         />

@@ -17,6 +17,7 @@ export function PayoutReceipt({ payout, onClose }: PayoutReceiptProps): ReactEle
   return (
     <Screen
       title={t('request.title')}
+      backButton="close"
       onBack={onClose}
       footer={<Button label={t('receipt.done')} onPress={onClose} />}
     >

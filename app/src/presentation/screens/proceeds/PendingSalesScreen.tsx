@@ -1,12 +1,10 @@
 import { proceedsRoutes } from '@gareichi/core/api/proceedsRoutes';
 import { formatYen } from '@gareichi/core/money/formatYen';
-import { ORDER_STATUS_LABELS } from '@gareichi/core/orders/orderOptions';
 import { describeSale } from '@gareichi/core/payouts/describeHistory';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StatusPill } from '../../components/common/StatusPill';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { PagedList } from '../../components/layout/PagedList';
@@ -14,6 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useApiInfiniteQuery } from '../../hooks/useApiInfiniteQuery';
 import { useLanguage } from '../../hooks/useLanguage';
 import { createStyles } from '../../theme/createStyles';
+import { describeOrderStatus } from '../orders/describeOrderStatus';
 import { SaleRow } from './LedgerRow';
 
 export function PendingSalesScreen(): ReactElement {
@@ -34,7 +33,7 @@ export function PendingSalesScreen(): ReactElement {
             title={sale.itemName}
             amount={formatYen(sale.sellerNet)}
             details={[describeSale(sale, language)]}
-            status={<StatusPill label={ORDER_STATUS_LABELS[sale.status][language]} tone="info" />}
+            status={describeOrderStatus(sale, language)}
           />
         )}
         header={

@@ -7,7 +7,7 @@ export const profileTranslations = defineTranslations({
     nicknameHint: '本名の代わりに、ほかの会員に表示されます',
     choosePhoto: '写真を選ぶ',
     removePhoto: '写真を削除',
-    libraryUnavailable: '写真ライブラリを開けませんでした',
+    libraryUnavailable: 'アルバムを開けませんでした',
     openSystemSettings: '設定を開く',
     saved: 'プロフィールを保存しました',
     completion: {
@@ -25,7 +25,7 @@ export const profileTranslations = defineTranslations({
     choosePhoto: 'Choose a photo',
     removePhoto: 'Remove photo',
     libraryUnavailable: "We couldn't open your photo library",
-    openSystemSettings: 'Open settings',
+    openSystemSettings: 'Open Settings',
     saved: 'Profile saved',
     completion: {
       title: 'Welcome to Gareichi',

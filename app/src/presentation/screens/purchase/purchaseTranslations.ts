@@ -6,8 +6,8 @@ export const purchaseTranslations = defineTranslations({
     address: { title: 'お届け先', change: '変更', add: 'お届け先を追加' },
     method: {
       title: '支払い方法',
-      cardHint: '確定後に決済ページへ進みます',
-      konbiniHint: '{{dayCount}}日以内に現金でお支払いください',
+      cardHint: '購入確定後に入力します',
+      konbiniHint: '{{dayCount}}日以内に現金でお支払い',
       noFee: '手数料なし',
       payAt: '支払い場所',
     },
@@ -17,7 +17,7 @@ export const purchaseTranslations = defineTranslations({
       familyNameKana: 'セイ（カナ）',
       givenNameKana: 'メイ（カナ）',
     },
-    escrow: '代金は取引完了まで事務局がお預かりします。',
+    escrow: '代金は取引完了までガレイチがお預かりします。',
     review: '購入内容を確認する',
     confirmation: {
       title: '最終確認',
@@ -35,7 +35,7 @@ export const purchaseTranslations = defineTranslations({
     },
     offline: 'オフラインの間は購入できません。',
     soldHint: '代金は請求されていません。ほかの商品を探してみましょう。',
-    findOthers: 'ほかの商品を探す',
+    findOthers: '似ている商品をさがす',
     alreadyBought: 'この商品は購入済みです',
     alreadyBoughtHint: '取引画面で状況を確認できます。',
     openOrder: '取引画面へ',
@@ -77,6 +77,6 @@ export const purchaseTranslations = defineTranslations({
     findOthers: 'Find similar items',
     alreadyBought: 'You bought this item',
     alreadyBoughtHint: 'Open the order to see what happens next.',
-    openOrder: 'Open the order',
+    openOrder: 'Open transaction',
   },
 });

@@ -22,7 +22,7 @@ interface FilterBarProps {
   onChange: (query: SearchQuery) => void;
 }
 
-/** The sort order, and one removable chip for each filter. */
+/** The sort order, one removable chip for each filter, and a shortcut that sets `onSaleOnly`. */
 export function FilterBar({ query, onChange }: FilterBarProps): ReactElement {
   const { t } = useTranslation('search');
   const language = useLanguage();
@@ -55,6 +55,12 @@ export function FilterBar({ query, onChange }: FilterBarProps): ReactElement {
             onPress={() => onChange({ ...query, ...removal })}
           />
         ))}
+        {!query.onSaleOnly && (
+          <Chip
+            label={t('filters.onSaleOnly')}
+            onPress={() => onChange({ ...query, onSaleOnly: true })}
+          />
+        )}
       </ChipStrip>
       <Sheet title={t('sort')} isOpen={isSortSheetOpen} onClose={() => setIsSortSheetOpen(false)}>
         <View role="radiogroup" aria-label={t('sort')}>

@@ -1,3 +1,4 @@
+import { formatYen } from '@gareichi/core/money/formatYen';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { getDraftPrice, type Draft } from '../../../domain/drafts/draft';
 import { draftActions } from '../../../domain/drafts/draftsSlice';
 import { IconButton } from '../../components/common/IconButton';
+import { joinLabels } from '../../components/common/joinLabels';
 import { SpringPressable } from '../../components/common/SpringPressable';
 import { StatusPill } from '../../components/common/StatusPill';
 import { Row } from '../../components/layout/Stack';
@@ -51,6 +53,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
   const confirmDeletion = useConfirmDraftDeletion();
   const [coverPhoto] = usePhotoViews(draft);
   const name = draft.fields.name.trim() || t('drafts.untitled');
+  const price = getDraftPrice(draft.fields);
   const status = getDraftStatus(draft);
   const statusLabel = t(`drafts.${status}`);
 
@@ -63,11 +66,11 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
   return (
     <Row style={styles.row}>
       <SpringPressable
-        label={`${name} ${statusLabel}`}
+        label={joinLabels(name, price === undefined ? undefined : formatYen(price), statusLabel)}
         onPress={() => navigation.navigate('Sell', { draftId: draft.id })}
         style={styles.content}
       >
-        <ItemRow name={name} price={getDraftPrice(draft.fields)} photoUrl={coverPhoto?.url}>
+        <ItemRow name={name} price={price} photoUrl={coverPhoto?.url}>
           <StatusPill label={statusLabel} tone={STATUS_TONES[status]} />
         </ItemRow>
       </SpringPressable>

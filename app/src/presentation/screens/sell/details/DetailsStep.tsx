@@ -49,6 +49,7 @@ export function DetailsStep({ draft }: { draft: Draft }): ReactElement {
         {...bindTextField('partNumber')}
         isOptional
         label={t('listing:fields.partNumber')}
+        placeholder={t('details.partNumberPlaceholder')}
         characterLimit={MAX_PART_NUMBER_LENGTH}
         keyboardType="ascii-capable"
         autoCapitalize="characters"

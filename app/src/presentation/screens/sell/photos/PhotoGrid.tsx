@@ -1,3 +1,4 @@
+import { MAX_PHOTO_COUNT } from '@gareichi/core/listings/listingRules';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
@@ -5,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { PhotoView } from '../../../../domain/drafts/draftSelectors';
 import { moveItem } from '../../../../domain/drafts/editDraft';
 import { spacing } from '../../../theme/metrics';
+import { AddPhotoTile } from './AddPhotoTile';
 import { DraggableCell, type Point } from './DraggableCell';
 import { PhotoTile } from './PhotoTile';
 
@@ -13,17 +15,26 @@ const CELL_GAP = spacing.sm;
 
 interface PhotoGridProps {
   photos: PhotoView[];
+  onAdd: () => void;
   onSelect: (index: number) => void;
   onDelete: (index: number) => void;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
-export function PhotoGrid({ photos, onSelect, onDelete, onMove }: PhotoGridProps): ReactElement {
+export function PhotoGrid({
+  photos,
+  onAdd,
+  onSelect,
+  onDelete,
+  onMove,
+}: PhotoGridProps): ReactElement {
   const { width } = useSafeAreaFrame();
   const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const [targetIndex, setTargetIndex] = useState(0);
   const cellPitch = (width - 2 * spacing.gutter + CELL_GAP) / COLUMN_COUNT;
-  const rowCount = Math.ceil(photos.length / COLUMN_COUNT);
+  const remainingCount = MAX_PHOTO_COUNT - photos.length;
+  const cellCount = remainingCount > 0 ? photos.length + 1 : photos.length;
+  const rowCount = Math.ceil(cellCount / COLUMN_COUNT);
   const displayedPhotos =
     draggedIndex === null ? photos : moveItem(photos, draggedIndex, targetIndex);
 
@@ -73,6 +84,14 @@ export function PhotoGrid({ photos, onSelect, onDelete, onMove }: PhotoGridProps
           />
         </DraggableCell>
       ))}
+      {remainingCount > 0 && (
+        <AddPhotoTile
+          size={cellPitch - CELL_GAP}
+          position={getCellPosition(photos.length)}
+          remainingCount={remainingCount}
+          onPress={onAdd}
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PhotoView } from '../../../../domain/drafts/draftSelectors';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
+import { joinLabels } from '../../../components/common/joinLabels';
 import { Photo } from '../../../components/common/Photo';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { PhotoBadge } from '../../../components/listing/PhotoBadge';
@@ -31,12 +32,15 @@ export function PhotoTile({
   const { t } = useTranslation(['sell', 'listing']);
   const styles = useStyles();
   const { status, progress } = photo;
+  const positionLabel = t('listing:photo', { position: index + 1, total: photoCount });
   const statusLabel = t(`photos.states.${status}`);
+  const percentLabel = status === 'uploading' ? `${Math.floor(progress * 100)}%` : undefined;
+  const coverLabel = index === 0 ? t('photos.cover') : undefined;
 
   return (
     <>
       <SpringPressable
-        label={`${t('listing:photo', { position: index + 1, total: photoCount })}, ${statusLabel}`}
+        label={`${positionLabel}, ${joinLabels(statusLabel, percentLabel, coverLabel)}`}
         onPress={() => onPress()}
         // With a long-press handler, releasing a dragged tile does not also press it.
         onLongPress={() => undefined}
@@ -52,15 +56,13 @@ export function PhotoTile({
             </AppText>
           </View>
         )}
-        {index === 0 && <PhotoBadge label={t('photos.cover')} style={styles.coverBadge} />}
         {status !== 'failed' && status !== 'uploaded' && (
           <View style={styles.progress}>
-            <PhotoBadge
-              label={status === 'uploading' ? `${Math.floor(progress * 100)}%` : statusLabel}
-            />
+            <PhotoBadge label={percentLabel ?? statusLabel} />
             <ProgressBar fraction={progress} />
           </View>
         )}
+        {coverLabel !== undefined && <PhotoBadge label={coverLabel} style={styles.coverBadge} />}
       </SpringPressable>
       <SpringPressable
         label={`${t('photos.delete')} ${index + 1}`}

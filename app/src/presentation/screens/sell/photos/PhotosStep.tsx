@@ -89,6 +89,7 @@ export function PhotosStep({ draft }: { draft: Draft }): ReactElement {
           <>
             <PhotoGrid
               photos={photos}
+              onAdd={() => importPhotos('camera')}
               onSelect={selectPhoto}
               onDelete={deletePhoto}
               onMove={(fromIndex, toIndex) => editDraft({ type: 'movePhoto', fromIndex, toIndex })}

@@ -8,6 +8,7 @@ import type { PhotoSource } from '../../../../domain/drafts/photoImporter';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
+import { joinLabels } from '../../../components/common/joinLabels';
 import { MenuRow } from '../../../components/common/MenuRow';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { Column } from '../../../components/layout/Stack';
@@ -21,6 +22,7 @@ export function SourceCards({
 }): ReactElement {
   const { t } = useTranslation('sell');
   const styles = useStyles();
+  const cameraHint = t('photos.cameraHint', { limit: MAX_PHOTO_COUNT });
   return (
     <Column gap="md" style={styles.cards}>
       <Card style={styles.libraryCard}>
@@ -32,7 +34,7 @@ export function SourceCards({
         />
       </Card>
       <SpringPressable
-        label={t('photos.camera')}
+        label={joinLabels(t('photos.camera'), cameraHint)}
         onPress={() => onSelect('camera')}
         style={styles.cameraCard}
       >
@@ -43,7 +45,7 @@ export function SourceCards({
           {t('photos.camera')}
         </AppText>
         <AppText variant="chip" color="label" align="center">
-          {t('photos.cameraHint', { limit: MAX_PHOTO_COUNT })}
+          {cameraHint}
         </AppText>
       </SpringPressable>
     </Column>
