@@ -30,8 +30,8 @@ export async function seedTraders({ trader, applicant, staff }: SeedMembers): Pr
     illustration &&
     (await uploadPhoto(staff, await renderPartPhoto({ ...illustration, viewIndex: 1 })));
   await createBanner(staff, {
-    title: { ja: 'プロが点検した中古パーツ', en: 'Used parts, checked by pros' },
-    body: { ja: 'みほんモータースの出品をチェック', en: 'See what Mihon Motors has in stock' },
+    title: { ja: '点検済み中古パーツ', en: 'Inspected used parts' },
+    body: { ja: 'みほんモータースの紹介', en: 'Meet Mihon Motors' },
     photoId: photo?.id,
     linkUrl: pageUrl,
     reason: '業者の紹介',

@@ -28,6 +28,7 @@
         padding: 8px 12px 8px 0;
         border-top: 1px solid #e5e7eb;
         white-space: pre-wrap;
+        overflow-wrap: anywhere;
       }
       table:empty::before {
         content: 'None';
@@ -41,6 +42,7 @@
         background: #e9eeff;
         color: #00f;
         font: inherit;
+        white-space: nowrap;
         cursor: pointer;
       }
       input {
@@ -58,7 +60,7 @@
     <h2>Business clock</h2>
     <p id="clock"></p>
     <form id="clock-form">
-      <span id="clock-buttons"></span>
+      <p id="clock-buttons"></p>
       <label>Japan time <input name="time" type="datetime-local" required /></label>
       <button>Move</button>
     </form>

@@ -5,6 +5,8 @@ html {
 
 body {
   overflow-wrap: anywhere;
+  line-break: strict;
+  text-wrap: pretty;
 }
 
 .user-text {

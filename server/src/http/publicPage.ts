@@ -49,7 +49,7 @@ export function renderPublicPage({ language, title, head, body }: PublicPage): H
           }
           img {
             width: 100%;
-            aspect-ratio: 4 / 3;
+            aspect-ratio: 1;
             object-fit: cover;
             border-radius: 16px;
           }
@@ -62,6 +62,11 @@ export function renderPublicPage({ language, title, head, body }: PublicPage): H
             margin: 0 0 1rem;
             white-space: pre-wrap;
           }
+          .price {
+            margin: 0;
+            font-size: 24px;
+            font-weight: 700;
+          }
           .button {
             display: block;
             margin-bottom: 1.5rem;
@@ -72,6 +77,22 @@ export function renderPublicPage({ language, title, head, body }: PublicPage): H
             font-weight: 700;
             text-align: center;
             text-decoration: none;
+          }
+          @media (prefers-color-scheme: dark) {
+            body {
+              color: #f8fafc;
+              background: #0b1020;
+            }
+            header {
+              color: #9c9cff;
+            }
+            dt {
+              color: #c3ccff;
+            }
+            .button {
+              color: #0b1020;
+              background: #9c9cff;
+            }
           }
         </style>
       </head>

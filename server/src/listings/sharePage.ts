@@ -22,12 +22,13 @@ const OPEN_APP_TEXT = { ja: 'アプリで見る', en: 'Open in the app' };
 function renderListingPage(config: ServerConfig, listing: ListingRow, language: Language): Html {
   const { id, name, description, coverMediaId } = listing;
   const photoUrl = coverMediaId && getPhotoUrl(config, coverMediaId, 'full');
-  const summary = [
-    formatYen(listing.price),
+  const price = formatYen(listing.price);
+  const attributes = [
     SHIPPING_PAYER_LABELS[listing.shippingPayer][language],
     CONDITION_LABELS[listing.condition][language],
     LISTING_STATUS_LABELS[listing.status][language],
   ].join(' · ');
+  const summary = `${price} · ${attributes}`;
 
   return renderPublicPage({
     language,
@@ -45,7 +46,8 @@ function renderListingPage(config: ServerConfig, listing: ListingRow, language: 
     body: html`
       <img src="${photoUrl}" alt="" />
       <h1>${name}</h1>
-      <p><strong>${summary}</strong></p>
+      <p class="price">${price}</p>
+      <p>${attributes}</p>
       <a class="button" href="gareichi://listings/${id}">${OPEN_APP_TEXT[language]}</a>
       <p>${description}</p>
     `,

@@ -15,7 +15,7 @@ async function requestAndEnterCode(
 ): Promise<void> {
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByText('Code sent').waitFor();
-  await page.getByLabel('Confirmation code').fill(await readLatestCode(server, destination));
+  await page.getByLabel('Verification code').fill(await readLatestCode(server, destination));
 }
 
 test("the server's root leads a guest to sign-in", async ({ page, server }) => {
@@ -75,7 +75,7 @@ test('a member resets a forgotten password', async ({ openConsole, server }) => 
 test('a member confirms their email', async ({ openConsole, server }) => {
   const member = await signUpMember(server);
   const page = await openConsole('/account', { member });
-  await page.getByLabel('Confirmation code').fill(await readLatestCode(server, member.email));
+  await page.getByLabel('Verification code').fill(await readLatestCode(server, member.email));
   await page.getByRole('button', { name: 'Confirm' }).click();
   await page.getByText('Email confirmed').waitFor();
 

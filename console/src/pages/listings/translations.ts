@@ -5,9 +5,9 @@ export const listingsTranslations = defineTranslations({
     title: '商品',
     search: '商品名・車種・品番',
     updatedAt: '更新日時',
-    create: '新しく出品',
+    create: '新規出品',
     emptyTitle: '該当する商品はありません',
-    emptyHint: '検索条件を変えるか、「新しく出品」または「一括出品」から商品を追加してください。',
+    emptyHint: '検索条件を変えるか、「新規出品」または「一括出品」から商品を追加してください。',
     deletion: {
       label: '{{name}}を削除',
       title: 'この商品を削除しますか？',
@@ -28,7 +28,7 @@ export const listingsTranslations = defineTranslations({
     photos: {
       title: '写真',
       add: '写真をドロップ、または選択',
-      hint: '{{maxCount}}枚まで。1枚目が一覧に表示されます。',
+      hint: '{{maxCount}}枚まで。1枚目が表紙になります。',
       name: '写真{{position}}',
       moveEarlier: '写真{{position}}を前へ',
       remove: '写真{{position}}を外す',

@@ -6,13 +6,13 @@ export const ordersTranslations = defineTranslations({
     emptyTitle: '該当する取引はありません',
     emptyHint: '商品が購入されると、ここに表示されます。',
     memberFilter: '1人の会員の取引だけを表示しています。',
-    summary: '取引の内容',
+    summary: '取引情報',
     fields: {
       id: '取引ID',
       item: '商品',
       buyer: '購入者',
       seller: '出品者',
-      price: '商品価格',
+      price: '商品代金',
       total: '購入者の支払額',
       salesFee: '販売手数料',
       sellerNet: '販売利益',
@@ -21,7 +21,7 @@ export const ordersTranslations = defineTranslations({
       createdAt: '購入日時',
     },
     address: 'お届け先',
-    timeline: '経過',
+    timeline: '取引の履歴',
     disputeNotice:
       '問題が報告されたため、事務局が確認するまで取引と期限を停止しています。メッセージは送れます。',
     messages: {

@@ -3,7 +3,7 @@ import type { ReasonTable } from '../reasonDefinition';
 export const listingReasons = {
   listing_not_found: {
     status: 404,
-    ja: 'この商品は削除されたか、公開されていません',
+    ja: 'この商品は削除済みか、非公開です',
     en: 'This item was removed or is not public',
   },
   listing_locked: {

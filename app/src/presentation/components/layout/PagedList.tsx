@@ -51,6 +51,7 @@ export function PagedList<Item>({
   hasDividers = false,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
+  const styles = useStyles();
   const listRef = useRef<FlashListRef<Item>>(null);
   const refreshProps = usePullToRefresh(onRefresh);
   useScrollToTop(listRef);
@@ -79,6 +80,7 @@ export function PagedList<Item>({
         query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : empty
       }
       ListFooterComponent={<NextPageStatus query={query} />}
+      contentContainerStyle={query.items.length === 0 ? styles.emptyContent : undefined}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...refreshProps} />}
@@ -125,4 +127,7 @@ function RetryNotice({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ status: { padding: spacing.gutter } }));
+const useStyles = createStyles(({ spacing }) => ({
+  emptyContent: { flexGrow: 1 },
+  status: { padding: spacing.gutter },
+}));

@@ -89,11 +89,18 @@ function AddressForm({ address }: { address: Address | undefined }): ReactElemen
         />
       }
     >
-      <FormTextField control={control} name="name" label={t('fields.name')} autoComplete="name" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        placeholder={t('examples.name')}
+        autoComplete="name"
+      />
       <FormMaskedField
         control={control}
         name="postalCode"
         label={t('fields.postalCode')}
+        placeholder={t('examples.postalCode')}
         hint={t(isUnknownPostalCode ? 'hints.unknownPostalCode' : 'hints.postalCode')}
         prefix="〒"
         pattern="999-9999"
@@ -109,6 +116,7 @@ function AddressForm({ address }: { address: Address | undefined }): ReactElemen
         control={control}
         name="line1"
         label={t('fields.line1')}
+        placeholder={t('examples.line1')}
         hint={t('hints.line1')}
         autoComplete="address-line1"
       />
@@ -116,6 +124,7 @@ function AddressForm({ address }: { address: Address | undefined }): ReactElemen
         control={control}
         name="line2"
         label={t('fields.line2')}
+        placeholder={t('examples.line2')}
         isOptional
         autoComplete="address-line2"
       />
@@ -123,6 +132,7 @@ function AddressForm({ address }: { address: Address | undefined }): ReactElemen
         control={control}
         name="phone"
         label={t('fields.phone')}
+        placeholder={t('examples.phone')}
         hint={t('hints.phone')}
         keyboardType="phone-pad"
         autoComplete="tel"

@@ -20,8 +20,15 @@ export const addressTranslations = defineTranslations({
       line2: '建物名・部屋番号',
       phone: '電話番号',
     },
+    examples: {
+      name: '例：山田 太郎',
+      postalCode: '例：104-0061',
+      line1: '例：中央区銀座1-2-3',
+      line2: '例：ガレージハイツ101',
+      phone: '例：09012345678',
+    },
     hints: {
-      postalCode: '入力すると、住所を自動で補います',
+      postalCode: '郵便番号から住所を自動入力します',
       unknownPostalCode: 'この郵便番号の住所は見つかりませんでした。番号をご確認ください',
       line1: '番地まで入力してください',
       phone: '配送業者からの連絡に使われます',
@@ -51,6 +58,13 @@ export const addressTranslations = defineTranslations({
       line1: 'City and street',
       line2: 'Building and room',
       phone: 'Phone number',
+    },
+    examples: {
+      name: 'e.g. Taro Yamada',
+      postalCode: 'e.g. 104-0061',
+      line1: 'e.g. 1-2-3 Ginza, Chuo-ku',
+      line2: 'e.g. Garage Heights 101',
+      phone: 'e.g. 09012345678',
     },
     hints: {
       postalCode: 'We fill in the start of the address from it',

@@ -16,7 +16,7 @@ export const authTranslations = defineTranslations({
       hide: '入力内容を隠す',
     },
     signIn: {
-      title: 'おかえりなさい',
+      title: 'ガレイチにログイン',
       submit: 'ログイン',
       prompt: 'はじめての方は',
       forgotPassword: 'パスワードをお忘れの方',
@@ -33,11 +33,11 @@ export const authTranslations = defineTranslations({
         'ご自身で登録した場合は、ログインしてください。お心当たりがなければ、メールに届く確認コードで新しく登録できます。',
     },
     legal: {
-      notice: '会員登録をすると、利用規約とプライバシーポリシーに同意したことになります。',
+      notice: '会員登録をすると、利用規約とプライバシーポリシーに同意したものとみなされます。',
       terms: '利用規約',
       privacy: 'プライバシーポリシー',
     },
-    registerAsTrader: '業者として登録する',
+    registerAsTrader: '業者として登録',
     code: {
       title: '確認コードの入力',
       label: '確認コード',
@@ -114,7 +114,7 @@ export const authTranslations = defineTranslations({
     },
     reset: {
       title: 'Reset password',
-      explanation: "We'll mail you a code with which to set a new password.",
+      explanation: "We'll mail you a code to set a new password.",
       emailHint: 'Only an address that you have confirmed gets the code',
       sent: 'If this address is confirmed, a code is on its way',
       submit: 'Reset and sign in',

@@ -40,9 +40,7 @@ function BlockedMemberRow({ member }: { member: PublicUser }): ReactElement {
     <Row gap="md" style={styles.row}>
       <Avatar uri={member.avatarUrl} />
       <Column grow>
-        <AppText bold numberOfLines={2}>
-          {member.nickname}
-        </AppText>
+        <AppText bold>{member.nickname}</AppText>
       </Column>
       <Button
         label={t('unblock')}

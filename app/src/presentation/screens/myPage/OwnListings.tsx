@@ -71,7 +71,7 @@ export function OwnListings({ header }: { header: ReactNode }): ReactElement {
           <Chip
             key={filter}
             role="radio"
-            label={LISTING_STATUS_LABELS[filter][language]}
+            label={filter === 'sold' ? t('soldFilter') : LISTING_STATUS_LABELS[filter][language]}
             isSelected={filter === status}
             onPress={() => setStatus(filter)}
           />

@@ -13,6 +13,7 @@ export const myPageTranslations = defineTranslations({
     },
     suspended: 'アカウントは利用停止中です。出品・購入・コメントはできません。',
     tabs: { listings: '出品', purchases: '購入', likes: 'いいね', savedSearches: '保存した検索' },
+    soldFilter: '取引中・売却済み',
     sell: '出品する',
     browse: '商品を見る',
     empty: {
@@ -64,6 +65,7 @@ export const myPageTranslations = defineTranslations({
       likes: 'Likes',
       savedSearches: 'Saved searches',
     },
+    soldFilter: 'Sold',
     sell: 'List an item',
     browse: 'Browse items',
     empty: {

@@ -144,8 +144,10 @@ function SummaryCard({ order }: { order: Order }): ReactElement {
           <BuyerAmounts price={order.price} paymentFee={order.paymentFee} total={order.total} />
         </>
       ) : (
+        <ValueRow label={t('amounts.price')} value={formatYen(order.price)} />
+      )}
+      {order.role === 'seller' && order.status !== 'cancelled' && (
         <>
-          <ValueRow label={t('amounts.price')} value={formatYen(order.price)} />
           <ValueRow label={t('amounts.salesFee')} value={formatYen(-order.salesFee)} />
           <Divider />
           <ValueRow variant="total" label={t('amounts.net')} value={formatYen(order.sellerNet)} />

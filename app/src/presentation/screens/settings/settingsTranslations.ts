@@ -15,7 +15,7 @@ export const settingsTranslations = defineTranslations({
       unconfirmedTitle: 'メールアドレス（未確認）',
       confirmed: '確認済み',
       unconfirmedExplanation:
-        'アドレスを確認すると、取引やパスワード再設定のメールが届くようになります。誤りがあれば、ここで直せます。',
+        'アドレスを確認すると、取引やパスワード再設定のメールが届くようになります。誤りがあれば、ここで修正できます。',
       missingExplanation: 'アドレスを登録すると、取引のお知らせがメールでも届きます。',
       newAddress: '新しいメールアドレス',
       saved: 'メールアドレスを確認しました',
@@ -23,7 +23,7 @@ export const settingsTranslations = defineTranslations({
     password: {
       title: 'パスワードの変更',
       create: 'パスワードの設定',
-      explanation: 'ほかの端末はログアウトします。',
+      explanation: '変更すると、ほかの端末からはログアウトされます。',
       submit: '変更する',
       saved: 'パスワードを変更しました',
     },
