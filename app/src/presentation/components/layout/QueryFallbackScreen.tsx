@@ -10,7 +10,7 @@ interface QueryFallbackScreenProps {
 /** Shown in place of a screen that cannot render until `query` has data. */
 export function QueryFallbackScreen({ title, query }: QueryFallbackScreenProps): ReactElement {
   return (
-    <Screen title={title}>
+    <Screen title={title} body="scroll">
       <QueryFallback query={query} />
     </Screen>
   );
