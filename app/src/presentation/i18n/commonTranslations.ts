@@ -1,4 +1,4 @@
-import { defineTranslations } from './defineTranslations';
+import { defineTranslations } from '@gareichi/core/i18n/defineTranslations';
 
 export const commonTranslations = defineTranslations({
   ja: {

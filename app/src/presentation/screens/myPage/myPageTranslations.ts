@@ -1,4 +1,4 @@
-import { defineTranslations } from '../../i18n/defineTranslations';
+import { defineTranslations } from '@gareichi/core/i18n/defineTranslations';
 
 export const myPageTranslations = defineTranslations({
   ja: {

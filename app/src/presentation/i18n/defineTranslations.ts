@@ -1,1 +1,0 @@
-export { defineTranslations } from '@gareichi/core/i18n/defineTranslations';
