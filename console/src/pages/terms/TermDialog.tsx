@@ -97,6 +97,15 @@ export function TermDialog({
         )}
       </SimpleGrid>
       <SynonymsField control={control} />
+      {hasCategory(kind) && (
+        <TextField
+          control={control}
+          name="broaderTerm"
+          label={t('fields.broaderTerm')}
+          description={t('fields.broaderTermHint')}
+          isOptional
+        />
+      )}
       {kind === 'model' && <ModelFields control={control} />}
       <ReasonField control={control} name="reason" />
     </ConfirmDialog>

@@ -14,7 +14,9 @@ function removeUnusedValues(values: TermValues): TermValues {
   return {
     ...values,
     synonyms: values.synonyms.filter(synonym => synonym.trim() !== ''),
-    ...(hasCategory(values.kind) ? { japaneseName: null } : { categoryId: null }),
+    ...(hasCategory(values.kind)
+      ? { japaneseName: null }
+      : { categoryId: null, broaderTerm: null }),
     ...(values.kind !== 'model' && { bikeMaker: null, modelCodes: [] }),
   };
 }

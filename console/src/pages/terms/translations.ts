@@ -15,6 +15,8 @@ export const termsTranslations = defineTranslations({
     fields: {
       kind: '種類',
       canonical: '代表表記',
+      broaderTerm: '上位の用語',
+      broaderTermHint: '上位の用語で検索したときも、この用語の商品が見つかります。',
       synonyms: '同義語',
       synonymsHint: '1行に1つずつ入力してください。',
       japaneseName: '日本語名',
@@ -35,6 +37,8 @@ export const termsTranslations = defineTranslations({
     fields: {
       kind: 'Kind',
       canonical: 'Main spelling',
+      broaderTerm: 'Broader term',
+      broaderTermHint: 'A search for the broader term also finds this one.',
       synonyms: 'Synonyms',
       synonymsHint: 'One on each line.',
       japaneseName: 'Japanese name',
