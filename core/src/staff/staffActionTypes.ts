@@ -24,6 +24,7 @@ export const STAFF_ACTION_LABELS = {
   release_payout: { ja: '振込の保留を解除', en: 'Released a payout' },
   fail_payout: { ja: '振込失敗を記録', en: 'Marked a payout as failed' },
   run_batch: { ja: '振込バッチを実行', en: 'Ran a payout batch' },
+  download_batch_file: { ja: '振込ファイルをダウンロード', en: 'Downloaded a bank file' },
   reissue_batch_file: { ja: '振込ファイルを再発行', en: 'Reissued a bank file' },
   confirm_batch: { ja: '振込完了を確定', en: 'Confirmed a batch as paid' },
 

@@ -4,6 +4,7 @@ import { toZenginText } from '@gareichi/core/bank/zenginText';
 import { normalizeDigitInput } from '@gareichi/core/text/numberInput';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import { implementRoute } from '../http/implementRoute';
+import { logStaffAction } from '../staff/logStaffAction';
 import { failPayout, setPayoutHold } from './payoutActions';
 import { isInQueue, readQueueSummary } from './payoutQueues';
 import { listBatches, readBatch, readBatchFile } from './readBatches';
@@ -57,8 +58,20 @@ export const batchHandlers = [
     listPayouts(context, and(eq(payouts.batchId, params.id), matchesSearchText(query.q)), query),
   ),
 
-  implementRoute(payoutBatchRoutes.downloadBatchFile, ({ params, query }, { db }) =>
-    readBatchFile(db, params.id, query.fileRevision),
+  implementRoute(
+    payoutBatchRoutes.downloadBatchFile,
+    async ({ caller, params, query }, context) => {
+      const file = await readBatchFile(context.db, params.id, query.fileRevision);
+      await context.db.transaction(tx =>
+        logStaffAction(context, tx, {
+          staffId: caller.id,
+          action: 'download_batch_file',
+          targetId: params.id,
+          reason: file.fileName,
+        }),
+      );
+      return file;
+    },
   ),
 
   implementRoute(payoutBatchRoutes.reissueBatchFile, async ({ caller, params, body }, context) => {

@@ -1,8 +1,6 @@
 import { notificationRoutes } from '@gareichi/core/api/notificationRoutes';
 import { payoutBatchRoutes } from '@gareichi/core/api/payoutBatchRoutes';
 import { staffRoutes } from '@gareichi/core/api/staffRoutes';
-import { staffActions } from '@gareichi/server/staff/tables';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createMember, updateUserRow } from '../../support/members';
 import { readOutbox } from '../../support/oneTimeCodes';
@@ -24,6 +22,7 @@ import {
   saveBankAccount,
   THURSDAY,
 } from '../../support/proceeds';
+import { listStaffActions } from '../../support/staffLog';
 import { startSuiteServer } from '../../support/startSuiteServer';
 
 const server = await startSuiteServer();
@@ -281,17 +280,13 @@ describe('results', () => {
   test('each step of a batch is logged with who took it', async () => {
     await createDuePayout(server);
     const batch = await confirmBatch(staff, await reissueFile(otherStaff, await runBatch(staff)));
+    await readBankFile(otherStaff, batch);
 
-    const log = await server.context.db
-      .select()
-      .from(staffActions)
-      .where(eq(staffActions.targetId, batch.id))
-      .orderBy(staffActions.sequence);
-
-    expect(log).toMatchObject([
+    expect(await listStaffActions(server, batch.id)).toMatchObject([
       { action: 'run_batch', staffId: staff.id },
       { action: 'reissue_batch_file', staffId: otherStaff.id, reason: 'Missed the cutoff time' },
       { action: 'confirm_batch', staffId: staff.id },
+      { action: 'download_batch_file', staffId: otherStaff.id },
     ]);
   });
 });
