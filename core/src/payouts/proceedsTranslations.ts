@@ -21,7 +21,7 @@ export const proceedsTranslations = defineTranslations({
       amount: '申請金額',
       all: '全額',
       hint: `振込手数料は1回${PAYOUT_FEE}円。${MIN_PAYOUT_AMOUNT}円から申請できます`,
-      preview: '振込手数料{{fee}}円、受取額は{{net}}円です',
+      preview: '手数料{{fee}}円・受取額{{net}}円',
       submit: '振込を申請する',
       noBankAccount: NO_BANK_ACCOUNT_TEXT.ja,
       suspended: '利用停止中の振込申請は、事務局の確認が終わってから振り込みます。',

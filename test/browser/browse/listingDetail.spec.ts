@@ -159,7 +159,7 @@ test("My page's sold items open their transaction room", async ({ server, page, 
   await openApp('/my-page', { member: seller });
 
   await page.getByRole('radio', { name: 'Sold' }).click();
-  await getListingCards(page).click();
+  await page.getByRole('button', { name: /^Paid マフラー/ }).click();
 
   await expect(page).toHaveURL(new RegExp(`/orders/${order.id}$`));
 });

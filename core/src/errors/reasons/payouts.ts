@@ -5,7 +5,7 @@ import type { ReasonTable } from '../reasonDefinition';
 export const payoutReasons = {
   payout_weekend: {
     status: 403,
-    ja: '振込申請は平日のみ受け付けています',
+    ja: '振込申請の受付は平日のみです',
     en: 'Payout requests are accepted on weekdays only',
   },
   payout_below_minimum: {

@@ -1,5 +1,4 @@
 import type { ListingSummary } from '@gareichi/core/api/listingRoutes';
-import { orderRoutes } from '@gareichi/core/api/orderRoutes';
 import {
   OWN_LISTING_FILTERS,
   sellerRoutes,
@@ -7,7 +6,6 @@ import {
 } from '@gareichi/core/api/sellerRoutes';
 import { LISTING_STATUS_LABELS } from '@gareichi/core/listings/listingOptions';
 import FilePen from 'lucide-react-native/icons/file-pen';
-import PackageCheck from 'lucide-react-native/icons/package-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,52 +14,18 @@ import { ChipStrip } from '../../components/common/ChipStrip';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListingGrid } from '../../components/listing/ListingGrid';
 import { useApiInfiniteQuery } from '../../hooks/useApiInfiniteQuery';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useErrorToast } from '../../hooks/useToast';
+import { OrderList } from '../orders/OrderList';
 import { DeviceDraftList } from '../sell/DeviceDraftList';
 import { useDeviceDrafts } from '../sell/draftHooks';
 
-const EMPTY_ICONS = { on_sale: Tag, sold: PackageCheck, draft: FilePen };
+const EMPTY_ICONS = { on_sale: Tag, draft: FilePen };
 
 export function OwnListings({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation('myPage');
   const language = useLanguage();
-  const navigation = useAppNavigation();
   const [status, setStatus] = useState<OwnListingFilter>('on_sale');
-  const listings = useApiInfiniteQuery(
-    sellerRoutes.listOwnListings,
-    { query: { status } },
-    { staleTimeMs: 0 },
-  );
-  const deviceDrafts = useDeviceDrafts();
-  const showsDeviceDrafts = status === 'draft' && deviceDrafts.length > 0;
-  // A server draft that is being edited on this device is listed once, as the device's draft.
-  const items = showsDeviceDrafts
-    ? listings.items.filter(({ id }) => !deviceDrafts.some(draft => draft.listingId === id))
-    : listings.items;
-  const orderLookup = useApiMutation(orderRoutes.findListingOrder, {
-    onSuccess({ orderId }, { params }) {
-      if (orderId === null) {
-        navigation.navigate('ListingDetail', { listingId: params.id });
-      } else {
-        navigation.navigate('TransactionRoom', { orderId });
-      }
-    },
-    onError: useErrorToast(),
-  });
-
-  function openListing({ id }: ListingSummary): void {
-    switch (status) {
-      case 'draft':
-        return navigation.navigate('Sell', { editListingId: id });
-      case 'on_sale':
-        return navigation.navigate('ListingDetail', { listingId: id });
-      case 'sold':
-        return orderLookup.mutate({ params: { id } });
-    }
-  }
 
   const listHeader = (
     <>
@@ -77,9 +41,45 @@ export function OwnListings({ header }: { header: ReactNode }): ReactElement {
           />
         ))}
       </ChipStrip>
-      {showsDeviceDrafts && <DeviceDraftList />}
     </>
   );
+
+  // Sold items are listed as orders, whose statuses show which ones still need shipping.
+  return status === 'sold' ? (
+    <OrderList role="seller" header={listHeader} />
+  ) : (
+    <UnsoldListings status={status} header={listHeader} />
+  );
+}
+
+interface UnsoldListingsProps {
+  status: Exclude<OwnListingFilter, 'sold'>;
+  header: ReactNode;
+}
+
+function UnsoldListings({ status, header }: UnsoldListingsProps): ReactElement {
+  const { t } = useTranslation('myPage');
+  const navigation = useAppNavigation();
+  const listings = useApiInfiniteQuery(
+    sellerRoutes.listOwnListings,
+    { query: { status } },
+    { staleTimeMs: 0 },
+  );
+  const deviceDrafts = useDeviceDrafts();
+  const showsDeviceDrafts = status === 'draft' && deviceDrafts.length > 0;
+  // A server draft that is being edited on this device is listed once, as the device's draft.
+  const items = showsDeviceDrafts
+    ? listings.items.filter(({ id }) => !deviceDrafts.some(draft => draft.listingId === id))
+    : listings.items;
+
+  function openListing({ id }: ListingSummary): void {
+    if (status === 'draft') {
+      navigation.navigate('Sell', { editListingId: id });
+    } else {
+      navigation.navigate('ListingDetail', { listingId: id });
+    }
+  }
+
   const emptyState = (
     <EmptyState
       icon={EMPTY_ICONS[status]}
@@ -92,7 +92,12 @@ export function OwnListings({ header }: { header: ReactNode }): ReactElement {
   return (
     <ListingGrid
       query={{ ...listings, items }}
-      header={listHeader}
+      header={
+        <>
+          {header}
+          {showsDeviceDrafts && <DeviceDraftList />}
+        </>
+      }
       empty={showsDeviceDrafts ? <></> : emptyState}
       onPressListing={openListing}
     />

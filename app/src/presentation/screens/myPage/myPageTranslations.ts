@@ -18,10 +18,6 @@ export const myPageTranslations = defineTranslations({
     browse: '商品を見る',
     empty: {
       on_sale: { title: '出品中の商品はありません', hint: '写真を撮って、約2分で出品できます。' },
-      sold: {
-        title: '売れた商品はまだありません',
-        hint: '商品が売れると、ここから取引画面を開けます。',
-      },
       draft: { title: '下書きはありません', hint: '出品の途中で保存した内容がここに並びます。' },
       likes: {
         title: 'いいねした商品はありません',
@@ -72,10 +68,6 @@ export const myPageTranslations = defineTranslations({
       on_sale: {
         title: 'You have nothing for sale',
         hint: 'Take a few photos and list a part in about two minutes.',
-      },
-      sold: {
-        title: 'No sales yet',
-        hint: 'When an item sells, you open its transaction from here.',
       },
       draft: { title: 'No drafts', hint: 'A listing that you save for later waits here.' },
       likes: { title: 'Nothing liked yet', hint: 'Like an item to find it again here.' },

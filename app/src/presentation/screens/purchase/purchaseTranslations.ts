@@ -34,7 +34,7 @@ export const purchaseTranslations = defineTranslations({
       submit: '{{total}}で購入を確定する',
     },
     offline: 'オフラインの間は購入できません。',
-    soldHint: '代金は請求されていません。ほかの商品を探してみましょう。',
+    soldHint: '代金は請求されていません。',
     findOthers: '似ている商品をさがす',
     alreadyBought: 'この商品は購入済みです',
     alreadyBoughtHint: '取引画面で状況を確認できます。',

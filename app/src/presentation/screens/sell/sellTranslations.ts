@@ -13,7 +13,7 @@ export const sellTranslations = defineTranslations({
     uploads: {
       running: '写真を送信中 {{uploadedCount}}/{{total}}',
       waiting: '写真は接続後に送信',
-      failed: '送信できない写真があります',
+      failed: '写真の送信に失敗',
       done: '写真は送信済み',
     },
     photos: {
@@ -51,8 +51,8 @@ export const sellTranslations = defineTranslations({
       delete: '写真を削除',
       deleted: '写真を削除しました',
       deniedTitle: {
-        camera: 'カメラの使用が許可されていません',
-        library: '写真へのアクセスが許可されていません',
+        camera: 'カメラの許可が必要です',
+        library: '写真のアクセス許可が必要です',
       },
       deniedHint: {
         camera: '設定で許可するか、アルバムから写真を選んでください。',
