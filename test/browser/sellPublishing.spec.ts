@@ -21,7 +21,7 @@ test('acceptance 12: a draft saved offline persists, and publishes after reconne
   await context.setOffline(false);
   await openApp('/my-page', { member: seller });
   await page.getByLabel(/^Draft/).click();
-  await flow.getButton('Saved in the garage Saved on this phone').click();
+  await flow.getButton('Saved in the garage ¥12,000 Saved on this phone').click();
   await flow.publishDetails();
 
   expect(await getListings()).toMatchObject([{ name: 'Saved in the garage', photos: [{}, {}] }]);

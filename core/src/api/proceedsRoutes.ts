@@ -39,7 +39,7 @@ export const payoutSchema = z.object({
 });
 export type Payout = z.output<typeof payoutSchema>;
 
-const saleSchema = z.object({
+export const saleSchema = z.object({
   /** The order's id. */
   id: z.string(),
   itemName: z.string(),

@@ -1,5 +1,5 @@
 import type { PageQuery } from '@gareichi/core/api/pagination';
-import type { proceedsRoutes, Sale } from '@gareichi/core/api/proceedsRoutes';
+import type { proceedsRoutes, saleSchema } from '@gareichi/core/api/proceedsRoutes';
 import { ESCROW_ORDER_STATUSES } from '@gareichi/core/orders/orderOptions';
 import { getNextPayoutOpening, isPayoutOpen } from '@gareichi/core/payouts/payoutWindow';
 import { getExpectedTransferDate } from '@gareichi/core/payouts/transferDates';
@@ -25,7 +25,7 @@ function isPendingSaleOf(sellerId: string): SQL | undefined {
   return and(eq(orders.sellerId, sellerId), inArray(orders.status, ESCROW_ORDER_STATUSES));
 }
 
-function toSale(config: ServerConfig, order: OrderRow): Sale {
+function toSale(config: ServerConfig, order: OrderRow): z.input<typeof saleSchema> {
   return { ...order, coverPhoto: toCoverPhoto(config, order) };
 }
 
