@@ -93,7 +93,7 @@ test('offline, one tap fills the category, bike and years from the name', async 
 
   await expect(flow.getButton('Category Exhaust')).toBeVisible();
   await expect(flow.getButton('Fits Honda CB400 SUPER FOUR')).toBeVisible();
-  await expect(flow.getInput('Last year')).toHaveValue('2022');
+  await expect(flow.getInput('Year to')).toHaveValue('2022');
 });
 
 test('a name with two bikes offers both', async ({ page, openSell }) => {
