@@ -503,6 +503,7 @@ CREATE INDEX "comments_listing_index" ON "comments" USING btree ("listing_id","s
 CREATE INDEX "comments_user_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "listings_seller_index" ON "listings" USING btree ("seller_id","sequence");--> statement-breakpoint
+CREATE INDEX "listings_price_guide_index" ON "listings" USING btree ("category_id","bike_model");--> statement-breakpoint
 CREATE INDEX "photos_media_index" ON "photos" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "reports_status_index" ON "reports" USING btree ("status","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_open_target_index" ON "reports" USING btree ("reporter_id","target_id") WHERE "reports"."status" = 'open';--> statement-breakpoint

@@ -68,6 +68,7 @@ export const listings = pgTable(
   },
   table => [
     index('listings_seller_index').on(table.sellerId, table.sequence),
+    index('listings_price_guide_index').on(table.categoryId, table.bikeModel),
     defineEnumCheck('listings_status_check', table.status, LISTING_STATUSES),
     check('listings_price_check', between(table.price, MIN_PRICE, MAX_PRICE).inlineParams()),
     check('listings_years_check', sql`${table.yearFrom} <= ${table.yearTo}`),
