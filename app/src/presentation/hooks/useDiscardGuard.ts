@@ -13,13 +13,13 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const closeScreen = useCloseScreen();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const isSavedRef = useRef(false);
 
   async function confirmDiscard(): Promise<boolean> {
     return (
       isSavedRef.current ||
-      confirm({
+      requestConfirmation({
         title: t('discard.title'),
         confirmLabel: t('discard.confirm'),
         cancelLabel: t('discard.cancel'),

@@ -24,7 +24,7 @@ interface ConfirmRequest extends ConfirmOptions {
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
-  const confirm = useCallback((options: ConfirmOptions) => {
+  const requestConfirmation = useCallback((options: ConfirmOptions) => {
     Keyboard.dismiss();
     return new Promise<boolean>(onAnswer => setRequest({ ...options, onAnswer }));
   }, []);
@@ -38,7 +38,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={requestConfirmation}>
       <OverlayBackground isCovered={request !== null}>{children}</OverlayBackground>
       {request && <ConfirmDialog {...request} onAnswer={answerRequest} />}
     </ConfirmContext>

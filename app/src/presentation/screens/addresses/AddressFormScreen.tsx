@@ -42,7 +42,7 @@ export function AddressFormScreen({ route }: StackScreenProps<'AddressForm'>): R
 function AddressForm({ address }: { address: Address | undefined }): ReactElement {
   const { t } = useTranslation(['addresses', 'common']);
   const language = useLanguage();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const form = useZodForm(addressInputSchema, {
     defaultValues: address
       ? { ...address, phone: formatPhoneNumber(address.phone) }
@@ -59,7 +59,7 @@ function AddressForm({ address }: { address: Address | undefined }): ReactElemen
   const updateAddress = useApiMutation(addressRoutes.updateAddress, mutationOptions);
 
   function confirmMissingNumber(): Promise<boolean> {
-    return confirm({
+    return requestConfirmation({
       title: t('missingNumber.title'),
       message: t('missingNumber.message'),
       confirmLabel: t('missingNumber.confirm'),

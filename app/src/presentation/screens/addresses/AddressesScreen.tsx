@@ -52,14 +52,14 @@ export function AddressesScreen({ navigation }: StackScreenProps<'Addresses'>): 
 function AddressCard({ address }: { address: Address }): ReactElement {
   const { t } = useTranslation(['addresses', 'common']);
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const deleteAddress = useApiMutation(addressRoutes.deleteAddress, {
     invalidates: [addressRoutes.listAddresses],
     onError: useErrorToast(),
   });
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('deleteTitle'),
       message: t('deleteMessage'),
       confirmLabel: t('common:actions.delete'),

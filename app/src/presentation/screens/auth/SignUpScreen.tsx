@@ -23,7 +23,7 @@ type Credentials = z.output<typeof credentialsSchema>;
 export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation('auth');
   const api = useApi();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const completeSignIn = useCompleteSignIn();
   const [method, setMethod] = useState<AuthMethod>('email');
   const [claim, setClaim] = useState<Credentials | null>(null);
@@ -32,7 +32,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
 
   /** Another account holds the address unconfirmed, so signing up needs the mailed code first. */
   async function offerClaim({ email, password }: Credentials): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('claim.title'),
       message: t('claim.message'),
       confirmLabel: t('code.send'),

@@ -19,7 +19,7 @@ export function useBlockMember({
 }: Pick<PublicUser, 'id' | 'nickname'>): BlockActions {
   const { t } = useTranslation('blocks');
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useToast();
   const onError = useErrorToast();
 
@@ -40,7 +40,7 @@ export function useBlockMember({
 
   return {
     async blockMember() {
-      const isConfirmed = await confirm({
+      const isConfirmed = await requestConfirmation({
         title: t('confirmTitle', { nickname }),
         message: t('confirmMessage'),
         confirmLabel: t('block'),

@@ -18,7 +18,7 @@ interface CommentActionsProps {
 export function CommentActions({ comment, sellerId }: CommentActionsProps): ReactElement {
   const { t } = useTranslation(['listingDetail', 'common']);
   const userId = useUserId();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const openReport = useOpenReport();
   const deletion = useApiMutation(commentRoutes.deleteComment, {
     invalidates: [commentRoutes.listComments],
@@ -28,7 +28,7 @@ export function CommentActions({ comment, sellerId }: CommentActionsProps): Reac
   const isAuthor = userId === comment.userId;
 
   async function deleteComment(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('comments.deleteTitle'),
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,

@@ -55,14 +55,14 @@ function PayAction({ order }: { order: Order }): ReactElement {
 
 function CancelAction({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('order');
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const cancelOrder = useApiMutation(orderRoutes.cancelOrder, {
     onSuccess: useStoreOrder(),
     onError: useErrorToast(),
   });
 
   async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('cancellation.title'),
       message: t('cancellation.message', { total: formatYen(order.total) }),
       confirmLabel: t('cancellation.confirm'),

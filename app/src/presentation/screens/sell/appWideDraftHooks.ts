@@ -20,7 +20,7 @@ export function usePublishAnnouncements(): void {
   const draftService = useDraftService();
   const userId = useUserId();
   const showToast = useToast();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const describeFailure = useDescribePublishFailure();
 
   const announceEvent = useEffectEvent(async (event: PublishEvent) => {
@@ -44,7 +44,7 @@ export function usePublishAnnouncements(): void {
       return;
     }
     const { title, message } = describeFailure(draft, event.failure);
-    const shouldOpenDraft = await confirm({
+    const shouldOpenDraft = await requestConfirmation({
       title,
       message: `${draft.fields.name}\n${message}`,
       confirmLabel: t('publish.openDraft'),

@@ -33,9 +33,9 @@ export function useEditDraft(draftId: string): (edit: DraftEdit) => void {
 /** Returns a function that asks whether to delete `draft`, and resolves to the answer. */
 export function useConfirmDraftDeletion(): (draft: Draft) => Promise<boolean> {
   const { t } = useTranslation(['sell', 'common']);
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   return ({ listingId }) =>
-    confirm({
+    requestConfirmation({
       title: t(listingId === null ? 'drafts.deleteTitle' : 'common:discard.title'),
       message: t('drafts.irreversible'),
       confirmLabel: t(listingId === null ? 'common:actions.delete' : 'common:discard.confirm'),

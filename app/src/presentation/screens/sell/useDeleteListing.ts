@@ -20,7 +20,7 @@ export function useDeleteListing(): ListingDeletion {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useToast();
   const drafts = useDeviceDrafts();
 
@@ -39,7 +39,7 @@ export function useDeleteListing(): ListingDeletion {
 
   return {
     async deleteListing(id) {
-      const isConfirmed = await confirm({
+      const isConfirmed = await requestConfirmation({
         title: t('drafts.deleteListingTitle'),
         message: t('drafts.irreversible'),
         confirmLabel: t('common:actions.delete'),

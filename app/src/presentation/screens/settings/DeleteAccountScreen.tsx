@@ -36,7 +36,7 @@ export function DeleteAccountScreen({
   const userId = useUserId();
   const draftService = useDraftService();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const { runWithReauthentication, sheetProps } = useReauthentication();
@@ -66,7 +66,7 @@ export function DeleteAccountScreen({
   });
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('deletion.confirmTitle'),
       message: t('deletion.irreversible'),
       confirmLabel: balance > 0 ? t('deletion.confirmForfeit', { amount }) : t('deletion.submit'),

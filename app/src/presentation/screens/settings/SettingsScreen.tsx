@@ -104,11 +104,11 @@ function SessionSection(): ReactElement {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useToast();
 
   async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('signOut.confirmTitle'),
       message: t('signOut.confirmMessage'),
       confirmLabel: t('signOut.label'),
