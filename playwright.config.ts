@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/browser/support/findChromium';
+import { getLaunchOptions } from './test/browser/support/launchOptions';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -11,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     actionTimeout: 15_000,

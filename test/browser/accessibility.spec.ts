@@ -4,9 +4,8 @@ import { createListing } from '../support/listings';
 import { createMember } from '../support/members';
 import { createTrade } from '../support/orders';
 import { saveBankAccount } from '../support/proceeds';
-import { getButton } from './browse/browseSupport';
 import { expectNoSeriousViolations } from './support/accessibility';
-import { getActiveScreen } from './support/appPage';
+import { getActiveScreen, getButton } from './support/appPage';
 import { test } from './support/sellFixtures';
 
 /** Runs axe once the screen shows `loadedText`, so that it checks content and not a skeleton. */

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { createMember } from '../support/members';
 import { TRACKING_NO } from '../support/orders';
 import { getBalance, requestPayout, SATURDAY, TUESDAY } from '../support/proceeds';
-import { getButton, submitKeywords } from './browse/browseSupport';
-import { getActiveScreen } from './support/appPage';
+import { submitKeywords } from './browse/browseSupport';
+import { getActiveScreen, getButton } from './support/appPage';
 import { expect, test } from './support/fixtures';
 import { SellFlow } from './support/sellFlow';
 

@@ -12,15 +12,12 @@ import {
   saveBankAccount,
   TUESDAY,
 } from '../support/proceeds';
+import { getButton } from './support/appPage';
 import { expect, test } from './support/fixtures';
 import { prepareMidnight } from './support/midnight';
 
 const OPEN_LABEL = 'Request payout';
 const WEEKEND_LABEL = 'Payout requests are accepted on weekdays only';
-
-function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 /** On this phone, Tuesday in Japan is Saturday, and Saturday in Japan is Wednesday. */
 async function setPhoneClockTwoDaysBehind(page: Page, serverTime: string): Promise<void> {

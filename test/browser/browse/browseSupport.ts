@@ -27,10 +27,6 @@ export function getListingCards(page: Page): Locator {
   return page.getByRole('button', { name: /^¥/ });
 }
 
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 export async function submitKeywords(page: Page, keywords: string): Promise<void> {
   await page.getByRole('searchbox').fill(keywords);
   await page.getByRole('searchbox').press('Enter');

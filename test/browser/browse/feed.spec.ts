@@ -3,8 +3,9 @@ import type { Locator, Page } from '@playwright/test';
 import { STORAGE_KEYS } from '../../../app/src/data/storage/storageKeys';
 import { BANNER_BODY, createBanner } from '../../support/banners';
 import { createMember } from '../../support/members';
+import { getButton } from '../support/appPage';
 import { expect, test } from '../support/fixtures';
-import { createUniqueKeyword, getButton, getListingCards, publishListings } from './browseSupport';
+import { createUniqueKeyword, getListingCards, publishListings } from './browseSupport';
 
 function isFeedRequest(url: URL): boolean {
   return url.pathname === '/listings';

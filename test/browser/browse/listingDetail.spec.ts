@@ -4,8 +4,9 @@ import { eq } from 'drizzle-orm';
 import { createListing } from '../../support/listings';
 import { createMember } from '../../support/members';
 import { createTrade } from '../../support/orders';
+import { getButton } from '../support/appPage';
 import { expect, test } from '../support/fixtures';
-import { getButton, getListingCards, publishListings } from './browseSupport';
+import { getListingCards, publishListings } from './browseSupport';
 
 test('a sold item shows SOLD and has no Buy button', async ({
   server,

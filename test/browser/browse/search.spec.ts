@@ -1,7 +1,8 @@
 import { searchRoutes } from '@gareichi/core/api/searchRoutes';
 import { createMember } from '../../support/members';
+import { getButton } from '../support/appPage';
 import { expect, test } from '../support/fixtures';
-import { getButton, getListingCards, publishListings, submitKeywords } from './browseSupport';
+import { getListingCards, publishListings, submitKeywords } from './browseSupport';
 
 test('acceptance check 4: "exhaust" finds a listing named マフラー', async ({
   server,

@@ -24,7 +24,7 @@ async function confirmPurchase(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Confirm purchase/ }).click();
 }
 
-test('acceptance 5: paying at a store adds 108 yen and shows a payment code', async ({
+test('acceptance check 5: paying at a store adds 108 yen and shows a payment code', async ({
   server,
   openApp,
 }) => {
@@ -96,7 +96,7 @@ test('a card that is refused can be retried and accepted', async ({ server, open
   await expect(page.getByRole('heading', { name: 'Waiting for the seller to ship' })).toBeVisible();
 });
 
-test('acceptance 10: of two buyers, one gets the order and one sees "just sold"', async ({
+test('acceptance check 10: of two buyers, one gets the order and one sees "just sold"', async ({
   server,
   openApp,
   openSecondApp,

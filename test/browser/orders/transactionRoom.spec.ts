@@ -5,7 +5,7 @@ import { createTrade } from '../../support/orders';
 import { getBalance } from '../../support/proceeds';
 import { expect, test } from '../support/fixtures';
 
-test('acceptance 6: an unpaid store order is cancelled and its item is back on sale', async ({
+test('acceptance check 6: an unpaid store order is cancelled and its item is back on sale', async ({
   server,
   openApp,
 }) => {
@@ -19,7 +19,7 @@ test('acceptance 6: an unpaid store order is cancelled and its item is back on s
   expect(await getListingStatus(trade)).toBe('on_sale');
 });
 
-test('acceptance 7: proceeds are released only when the buyer has received and rated', async ({
+test('acceptance check 7: proceeds are released only when the buyer has received and rated', async ({
   server,
   openApp,
   openSecondApp,

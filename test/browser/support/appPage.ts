@@ -18,6 +18,10 @@ export function getActiveScreen(page: Page): Locator {
   return page.locator('[data-testid="screen"]:not([aria-hidden="true"] *)');
 }
 
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
 /** Starts the app at `path`, such as `/proceeds`. Drafts of an earlier start stay on the device. */
 export async function loadApp(
   page: Page,

@@ -1,9 +1,9 @@
-import { createListing } from '../support/listings';
-import { createMember, updateUserRow } from '../support/members';
-import { createTrade } from '../support/orders';
-import { expect, test } from './support/sellFixtures';
+import { createListing } from '../../support/listings';
+import { createMember, updateUserRow } from '../../support/members';
+import { createTrade } from '../../support/orders';
+import { expect, test } from '../support/sellFixtures';
 
-test('acceptance 12: a draft saved offline persists, and publishes after reconnecting', async ({
+test('acceptance check 12: a draft saved offline persists, and publishes after reconnecting', async ({
   page,
   context,
   seller,

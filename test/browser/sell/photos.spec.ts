@@ -1,9 +1,9 @@
 import type { Photo } from '@gareichi/core/api/mediaRoutes';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { createListing, createSolidImage, uploadTestPhotos } from '../support/listings';
-import { expect, test } from './support/sellFixtures';
-import { createJpegs } from './support/sellFlow';
+import { createListing, createSolidImage, uploadTestPhotos } from '../../support/listings';
+import { expect, test } from '../support/sellFixtures';
+import { createJpegs } from '../support/sellFlow';
 
 /** Runs `action` and returns the size of the photo that it uploads. */
 async function measureUpload(page: Page, action: () => Promise<void>): Promise<number[]> {
@@ -13,7 +13,7 @@ async function measureUpload(page: Page, action: () => Promise<void>): Promise<n
   return [width, height];
 }
 
-test('acceptance 2: an eleventh photo is refused with "Up to 10 photos"', async ({
+test('acceptance check 2: an eleventh photo is refused with "Up to 10 photos"', async ({
   page,
   openSell,
 }) => {

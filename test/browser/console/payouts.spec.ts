@@ -1,13 +1,18 @@
 import { readFile } from 'node:fs/promises';
-import { createMember, expireRecentSignIn, type Member, updateUserRow } from '../support/members';
-import { createDuePayout, holdAllPayouts } from '../support/payoutBatches';
-import { createFundedSeller, getBalance, getLatestPayout, TUESDAY } from '../support/proceeds';
-import type { TestServer } from '../support/testServer';
-import { parseZenginFile } from '../support/zenginParser';
-import { loadConsole } from './support/consolePage';
-import { expectAccessiblePage } from './support/accessibility';
-import { expect, test } from './support/fixtures';
-import { prepareMidnight } from './support/midnight';
+import {
+  createMember,
+  expireRecentSignIn,
+  type Member,
+  updateUserRow,
+} from '../../support/members';
+import { createDuePayout, holdAllPayouts } from '../../support/payoutBatches';
+import { createFundedSeller, getBalance, getLatestPayout, TUESDAY } from '../../support/proceeds';
+import type { TestServer } from '../../support/testServer';
+import { parseZenginFile } from '../../support/zenginParser';
+import { loadConsole } from '../support/consolePage';
+import { expectAccessiblePage } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+import { prepareMidnight } from '../support/midnight';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 

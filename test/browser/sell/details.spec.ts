@@ -1,9 +1,9 @@
-import { DICTIONARY_STORAGE_KEY } from '../../app/src/domain/dictionary/syncDictionary';
-import { createListing } from '../support/listings';
-import { createTrade } from '../support/orders';
-import { expect, test } from './support/sellFixtures';
+import { DICTIONARY_STORAGE_KEY } from '../../../app/src/domain/dictionary/syncDictionary';
+import { createListing } from '../../support/listings';
+import { createTrade } from '../../support/orders';
+import { expect, test } from '../support/sellFixtures';
 
-test('acceptance 1: a 61-character name is blocked and a 60-character one publishes', async ({
+test('acceptance check 1: a 61-character name is blocked and a 60-character one publishes', async ({
   activeScreen,
   openSell,
   getListings,
@@ -23,7 +23,7 @@ test('acceptance 1: a 61-character name is blocked and a 60-character one publis
   ]);
 });
 
-test('acceptance 3: a price of 12,000 shows a fee of 1,200 and proceeds of 10,800', async ({
+test('acceptance check 3: a price of 12,000 shows a fee of 1,200 and proceeds of 10,800', async ({
   activeScreen,
   openSell,
 }) => {
