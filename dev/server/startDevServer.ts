@@ -1,17 +1,17 @@
-import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { ServerContext, ServerServices } from '@gareichi/server/context';
 import { createServer } from '@gareichi/server/createServer';
+import { startListening } from '@gareichi/server/http/serveUntilSignal';
 import { createLogger } from '@gareichi/server/logger';
 import type { MediaStore } from '@gareichi/server/media/mediaStore';
 import { KomojuProcessor } from '@gareichi/server/payments/komoju/komojuProcessor';
 import { getRequestListener } from '@hono/node-server';
-import { serveStatic } from '@hono/node-server/serve-static';
 import type { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 import type { FakeKomoju } from '../komoju/fakeKomoju';
 import { getFakeKomojuSettings, mountFakeKomoju } from '../komoju/startFakeKomoju';
+import { mountBrowserApp } from './browserAppRoutes';
 import { DEV_OPERATOR_BANK } from './devOperatorBank';
 import { mountDevRoutes, type StandIns } from './devRoutes';
 import { mountLegalPages } from './legalPages';
@@ -50,20 +50,12 @@ function relaxContentSecurityPolicy(app: Hono): void {
   }
 }
 
-function mountBrowserApp(app: Hono, directory: string): void {
-  app.get(
-    '/app/*',
-    serveStatic({ root: directory, rewriteRequestPath: path => path.slice('/app'.length) }),
-  );
-  app.get('/app/*', serveStatic({ root: directory, path: 'index.html' }));
-}
-
 /** Starts the real server with a stand-in for every outside service, and adds the `/dev` routes. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { databaseUrl, mediaStore, tokenSecret, port = 0, host = '127.0.0.1' } = options;
   // Listening comes first because the server's own URL contains the port.
-  const httpServer = createHttpServer().listen(port, host);
-  await once(httpServer, 'listening');
+  const httpServer = createHttpServer();
+  await startListening(httpServer, host, port);
   const localUrl = `http://${host}:${(httpServer.address() as AddressInfo).port}`;
   const publicUrl = options.publicUrl ?? localUrl;
 
@@ -97,7 +89,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   mountDevRoutes(server.app, server.context, standIns);
   mountLegalPages(server.app);
   if (options.browserAppDirectory) {
-    mountBrowserApp(server.app, options.browserAppDirectory);
+    mountBrowserApp(server.app, options.browserAppDirectory, publicUrl);
   }
   const handleRequest = getRequestListener(server.app.fetch);
   // A request that arrived during start-up has no listener, so its connection is closed.

@@ -16,6 +16,18 @@ function waitForSignal(): Promise<NodeJS.Signals> {
   return new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
+export async function startListening(
+  httpServer: Server,
+  host: string,
+  port: number,
+): Promise<void> {
+  await once(httpServer.listen(port, host), 'listening').catch(
+    ({ code }: NodeJS.ErrnoException) => {
+      throw new SettingsError(`Cannot listen on ${host}:${port}. Check HOST and PORT (${code}).`);
+    },
+  );
+}
+
 /** Stops accepting connections and waits for the running requests. */
 async function drainRequests(httpServer: Server): Promise<void> {
   // close() leaves a busy keep-alive connection open, and would serve further requests on it.
@@ -47,12 +59,10 @@ export async function serveUntilSignal(
     (request, response) => void handleRequest(request, response),
   );
   const signalReceived = waitForSignal();
-  await once(httpServer.listen(port, host), 'listening').catch(
-    async ({ code }: NodeJS.ErrnoException) => {
-      await server.close();
-      throw new SettingsError(`Cannot listen on ${host}:${port}. Check HOST and PORT (${code}).`);
-    },
-  );
+  await startListening(httpServer, host, port).catch(async (error: unknown) => {
+    await server.close();
+    throw error;
+  });
   logger.info({ address: httpServer.address() }, 'Server is listening');
 
   logger.info({ signal: await signalReceived }, 'Server is stopping');
