@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@gareichi/core/calendar/durations';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { createMember, expireRecentSignIn } from '../support/members';
 import { createTrade } from '../support/orders';
 import {

@@ -1,4 +1,8 @@
-import { MAX_PHOTO_EDGE_PX, MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '../../media/photoLimits';
+import {
+  MAX_PHOTO_EDGE_PX,
+  MAX_PHOTO_MEGABYTES,
+  MAX_PHOTO_MEGAPIXELS,
+} from '../../media/photoLimits';
 import type { ReasonTable } from '../reasonDefinition';
 
 export const mediaReasons = {
