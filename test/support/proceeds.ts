@@ -12,7 +12,6 @@ export const WEDNESDAY = '2027-06-09T10:00:00+09:00';
 export const THURSDAY = '2027-06-10T10:00:00+09:00';
 export const FRIDAY = '2027-06-11T10:00:00+09:00';
 export const SATURDAY = '2027-06-12T10:00:00+09:00';
-export const SUNDAY = '2027-06-13T10:00:00+09:00';
 export const MONDAY = '2027-06-14T10:00:00+09:00';
 
 export const BANK_ACCOUNT: BankAccountInput = {

@@ -26,4 +26,3 @@ export const bannerInputSchema = z.object({
   isActive: z.boolean().default(true),
   reason: staffReasonSchema,
 });
-export type BannerInput = z.output<typeof bannerInputSchema>;

@@ -24,7 +24,6 @@ const traderDisclosureSchema = traderDetailsSchema.extend({
   /** The trader's public web page, which exists once the application is approved. */
   pageUrl: z.string(),
 });
-export type TraderDisclosure = z.output<typeof traderDisclosureSchema>;
 
 export const traderApplicationSchema = traderDisclosureSchema.extend({
   userId: z.string(),

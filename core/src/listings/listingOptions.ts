@@ -29,7 +29,6 @@ export const SHIPPING_PAYER_LABELS = {
   seller: { ja: '送料込み', en: 'Shipping included' },
   buyer: { ja: '着払い', en: 'Buyer pays' },
 };
-export type ShippingPayer = keyof typeof SHIPPING_PAYER_LABELS;
 export const SHIPPING_PAYERS = getOptionIds(SHIPPING_PAYER_LABELS);
 
 export const SHIPPING_METHOD_LABELS = {
@@ -47,7 +46,6 @@ export const DAYS_TO_SHIP_LABELS = {
   '2-3': { ja: '2～3日', en: '2–3 days' },
   '4-7': { ja: '4～7日', en: '4–7 days' },
 };
-export type DaysToShip = keyof typeof DAYS_TO_SHIP_LABELS;
 export const DAYS_TO_SHIP_OPTIONS = getOptionIds(DAYS_TO_SHIP_LABELS);
 
 export const LISTING_STATUS_LABELS = {

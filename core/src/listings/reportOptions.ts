@@ -7,7 +7,6 @@ export const REPORT_TARGET_LABELS = {
   comment: { ja: 'コメント', en: 'Comment' },
   member: { ja: '会員', en: 'Member' },
 };
-export type ReportTargetType = keyof typeof REPORT_TARGET_LABELS;
 export const REPORT_TARGET_TYPES = getOptionIds(REPORT_TARGET_LABELS);
 
 export const REPORT_REASON_LABELS = {

@@ -46,7 +46,6 @@ export const RATING_LABELS = {
   good: { ja: '良かった', en: 'Good' },
   bad: { ja: '残念だった', en: 'Bad' },
 };
-export type RatingValue = keyof typeof RATING_LABELS;
 export const RATING_VALUES = getOptionIds(RATING_LABELS);
 
 export const REFUND_STATUS_LABELS = {
