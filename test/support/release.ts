@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { cp, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import pRetry from 'p-retry';
 import packageManifest from '../../package.json' with { type: 'json' };
 import type { Deployment } from './deployment';
 import type { ServerProcess } from './serverProcess';
@@ -17,6 +18,20 @@ export interface Release extends AsyncDisposable {
   startServer: (deployment: Deployment, overrides?: Record<string, string>) => ServerProcess;
 }
 
+/** Vite runs one build of a workspace at a time, so this waits for another worker's to end. */
+async function buildWorkspace(workspace: string, viteArguments: string[]): Promise<void> {
+  const options = { cwd: REPOSITORY_DIRECTORY, env: { ...process.env, NODE_ENV: 'production' } };
+  await pRetry(
+    () => runCommand('npm', ['run', 'build', '-w', workspace, '--', ...viteArguments], options),
+    {
+      retries: 30,
+      factor: 1,
+      randomize: true,
+      shouldRetry: ({ error }) => error.message.includes('Found another Vite build process'),
+    },
+  );
+}
+
 /** Runs each workspace's build script, leaving the checkout's own `dist` and `.env` untouched. */
 export async function buildRelease(
   workspaces: ('server' | 'console')[],
@@ -29,21 +44,7 @@ export async function buildRelease(
 
   for (const workspace of workspaces) {
     const outputDirectory = path.join(directory, workspace, 'dist');
-    await runCommand(
-      'npm',
-      [
-        'run',
-        'build',
-        '-w',
-        workspace,
-        '--',
-        '--sourcemap',
-        '--outDir',
-        outputDirectory,
-        ...viteArguments,
-      ],
-      { cwd: REPOSITORY_DIRECTORY, env: { ...process.env, NODE_ENV: 'production' } },
-    );
+    await buildWorkspace(workspace, ['--sourcemap', '--outDir', outputDirectory, ...viteArguments]);
   }
   for (const relativePath of ['package.json', 'server/migrations']) {
     await cp(path.join(REPOSITORY_DIRECTORY, relativePath), path.join(directory, relativePath), {
