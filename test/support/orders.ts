@@ -1,7 +1,7 @@
 import { addressRoutes } from '@gareichi/core/api/addressRoutes';
 import type { Listing } from '@gareichi/core/api/listingRoutes';
 import { orderRoutes } from '@gareichi/core/api/orderRoutes';
-import type { Order } from '@gareichi/core/api/orderSchemas';
+import type { Order, Refund } from '@gareichi/core/api/orderSchemas';
 import type { ApiClient } from '@gareichi/core/client/apiClient';
 import type { PaymentMethod } from '@gareichi/core/money/fees';
 import type { DevServer } from '../../dev/server/startDevServer';
@@ -55,6 +55,16 @@ export async function createOrder(
 
 export function getOrder(member: ApiClient, order: { id: string }): Promise<Order> {
   return member.call(orderRoutes.getOrder, { params: { id: order.id } });
+}
+
+export async function getOrderStatus({ buyer, order }: Trade): Promise<Order['status']> {
+  return (await getOrder(buyer, order)).status;
+}
+
+/** Reads the order's refunds once pending jobs have run. */
+export async function getRefunds(server: TestServer, { buyer, order }: Trade): Promise<Refund[]> {
+  await server.context.jobQueue.drainJobs();
+  return (await getOrder(buyer, order)).refunds;
 }
 
 /** Takes `trade` along the normal path, from its current status to `status`. */
