@@ -6,6 +6,7 @@ import { getBalance, requestPayout, SATURDAY, TUESDAY } from '../support/proceed
 import { submitKeywords } from './browse/browseSupport';
 import { getActiveScreen, getButton } from './support/appPage';
 import { expect, test } from './support/fixtures';
+import { addAddress, chooseBankAndBranch } from './support/formSteps';
 import { SellFlow } from './support/sellFlow';
 
 test.use({ serverGroup: 'first-sale' });
@@ -24,25 +25,10 @@ async function signUp(page: Page): Promise<void> {
   await getButton(screen, 'Get started').click();
 }
 
-async function addAddress(page: Page): Promise<void> {
-  const screen = getActiveScreen(page);
-  await getButton(page, 'Add an address').click();
-  await screen.getByLabel('Full name').fill('鈴木 花子');
-  await screen.getByLabel('Postal code').fill('5300001');
-  await expect(screen.getByLabel('City and street')).toHaveValue('大阪市北区梅田');
-  await screen.getByLabel('City and street').fill('大阪市北区梅田1-2-3');
-  await screen.getByLabel('Phone number').fill('09012345678');
-  await getButton(page, 'Save').click();
-}
-
 async function addBankAccount(page: Page): Promise<void> {
   const screen = getActiveScreen(page);
   await getButton(page, 'Add a bank account').click();
-  await page.getByRole('button', { name: /^Bank/ }).click();
-  await page.getByRole('radio', { name: 'みずほ銀行' }).click();
-  await page.getByRole('button', { name: /^Branch/ }).click();
-  await page.getByLabel('Branch name, kana or code').fill('しぶや');
-  await page.getByRole('radio', { name: /^渋谷支店/ }).click();
+  await chooseBankAndBranch(page);
   await screen.getByLabel('Account number').fill('1234567');
   await screen.getByLabel('Account holder').fill('やまだ たろう');
   await getButton(page, 'Save').click();

@@ -14,6 +14,7 @@ import {
 } from '../support/proceeds';
 import { getButton } from './support/appPage';
 import { expect, test } from './support/fixtures';
+import { chooseBankAndBranch } from './support/formSteps';
 import { prepareMidnight } from './support/midnight';
 
 const OPEN_LABEL = 'Request payout';
@@ -168,11 +169,7 @@ test('a member finds their bank and branch and saves the account', async ({
   await openApp('/proceeds', { member: await createMember(server) });
 
   await getButton(page, 'Add a bank account').click();
-  await page.getByRole('button', { name: /^Bank/ }).click();
-  await page.getByRole('radio', { name: 'みずほ銀行' }).click();
-  await page.getByRole('button', { name: /^Branch/ }).click();
-  await page.getByLabel('Branch name, kana or code').fill('しぶや');
-  await page.getByRole('radio', { name: /^渋谷支店/ }).click();
+  await chooseBankAndBranch(page);
   await activeScreen.getByLabel('Account number').fill('４５６７');
   await activeScreen.getByLabel('Account holder').fill('やまだ　じゅん');
   await expect(activeScreen.getByText('The bank receives: ﾔﾏﾀﾞ ｼﾞﾕﾝ')).toBeVisible();

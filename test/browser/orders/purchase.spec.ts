@@ -7,6 +7,7 @@ import { createMember, type Member } from '../../support/members';
 import type { TestServer } from '../../support/testServer';
 import { getActiveScreen } from '../support/appPage';
 import { expect, test } from '../support/fixtures';
+import { addAddress } from '../support/formSteps';
 import { pauseRequests } from '../support/pauseRequests';
 
 async function createBuyer(server: TestServer): Promise<Member> {
@@ -58,22 +59,12 @@ test('an ATM payment asks for the name in kana', async ({ server, openApp, activ
   await expect(page.getByRole('group', { name: /^Institution number \d+$/ })).toBeVisible();
 });
 
-test('an address added during the purchase is selected', async ({
-  server,
-  openApp,
-  activeScreen,
-}) => {
+test('an address added during the purchase is selected', async ({ server, openApp }) => {
   const listing = await createListing(await createMember(server));
   const page = await openApp(getPurchasePath(listing), { member: await createBuyer(server) });
 
   await page.getByRole('button', { name: 'Change' }).click();
-  await page.getByRole('button', { name: 'Add an address' }).click();
-  await activeScreen.getByLabel('Full name').fill('鈴木 花子');
-  await activeScreen.getByLabel('Postal code').fill('5300001');
-  await expect(activeScreen.getByLabel('City and street')).toHaveValue('大阪市北区梅田');
-  await activeScreen.getByLabel('City and street').fill('大阪市北区梅田1-2-3');
-  await activeScreen.getByLabel('Phone number').fill('09012345678');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await addAddress(page);
   await page.getByRole('button', { name: 'Review order' }).click();
 
   await expect(page.getByRole('dialog').getByText('大阪府大阪市北区梅田1-2-3')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { createSolidImage } from '../../support/listings';
-import { getActiveScreen } from './appPage';
+import { getActiveScreen, getButton } from './appPage';
 
 export function createJpegs(colors: string[]): Promise<Buffer[]> {
   return Promise.all(colors.map(color => createSolidImage(64, 48, color).jpeg().toBuffer()));
@@ -15,7 +15,7 @@ export class SellFlow {
   }
 
   getButton(name: string): Locator {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   /** Finds a button that opens a picker. Its accessible name may continue with a hint. */

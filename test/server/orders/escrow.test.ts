@@ -6,8 +6,6 @@ import type { Message } from '@gareichi/core/api/orderSchemas';
 import { ratingRoutes } from '@gareichi/core/api/ratingRoutes';
 import { staffOrderRoutes } from '@gareichi/core/api/staffOrderRoutes';
 import { DAY_MS, MINUTE_MS } from '@gareichi/core/calendar/durations';
-import { staffActions } from '@gareichi/server/staff/tables';
-import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { ADDRESS_BODY, createAddress } from '../../support/addresses';
 import { createClient, createMember, type Member, updateUserRow } from '../../support/members';
@@ -15,6 +13,7 @@ import { readOutbox } from '../../support/oneTimeCodes';
 import { advanceClock, getListingStatus, getOutcomeCode } from '../../support/orderChecks';
 import { advanceTrade, createTrade, getOrder, type Trade } from '../../support/orders';
 import { getBalance } from '../../support/proceeds';
+import { listStaffActions } from '../../support/staffLog';
 import { startSuiteServer } from '../../support/startSuiteServer';
 
 const server = await startSuiteServer();
@@ -185,10 +184,7 @@ describe('a dispute', () => {
       body: { reason: 'As described' },
     });
 
-    const log = await server.context.db
-      .select()
-      .from(staffActions)
-      .where(eq(staffActions.targetId, trade.order.id));
+    const log = await listStaffActions(server, trade.order.id);
     expect(log).toMatchObject([
       { staffId: staff.id, action: 'complete_order', reason: 'As described' },
     ]);

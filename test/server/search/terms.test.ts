@@ -3,10 +3,9 @@ import type { DictionaryEntry } from '@gareichi/core/dictionary/dictionaryEntry'
 import { getOnlyRow } from '@gareichi/server/database/rows';
 import { listShippedEntries } from '@gareichi/server/search/data/shippedEntries';
 import { loadShippedDictionary } from '@gareichi/server/search/dictionary/loadShippedDictionary';
-import { staffActions } from '@gareichi/server/staff/tables';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createClient, createMember } from '../../support/members';
+import { listStaffActions } from '../../support/staffLog';
 import { startSuiteServer } from '../../support/startSuiteServer';
 import { publishListings, removeAllListings, searchNames } from './searchSupport';
 
@@ -80,9 +79,9 @@ describe('a change by staff', () => {
   test('is logged with who and why', async () => {
     const { id } = await createTerm('ラッパ');
 
-    expect(
-      await context.db.select().from(staffActions).where(eq(staffActions.targetId, id)),
-    ).toMatchObject([{ staffId: staff.id, action: 'create_term', reason }]);
+    expect(await listStaffActions(server, id)).toMatchObject([
+      { staffId: staff.id, action: 'create_term', reason },
+    ]);
   });
 
   test('is refused for a name that exists in another width', async () => {
